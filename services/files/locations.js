@@ -1,0 +1,15 @@
+import { toByteArray } from 'base64-js';
+
+// A location is a path relative to the sandbox, or a URI that a picker or the camera gave.
+
+/** Pictures and PDFs that records refer to. They are written once and never changed. */
+export const MEDIA_FOLDER = 'media';
+
+/** Exports and other passing files, cleared at each start. */
+export const TEMP_FOLDER = 'temp';
+
+export const isUri = (location) => /^[a-z]+:/i.test(location);
+
+export const isDataUri = (location) => location.startsWith('data:');
+
+export const dataUriBytes = (uri) => toByteArray(uri.slice(uri.indexOf(',') + 1));

@@ -1,0 +1,1 @@
+export { randomBytes, randomUUID as newId } from 'node:crypto';

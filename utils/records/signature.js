@@ -1,0 +1,15 @@
+import { z } from 'zod';
+import { hexColor, id, timestamp } from './fields';
+
+export const signatureSchema = z.object({
+  id,
+  name: z.string(),
+  strokes: z.array(
+    z.object({
+      points: z.array(z.tuple([z.number(), z.number()])),
+      color: hexColor,
+      width: z.number(),
+    }),
+  ),
+  createdAt: timestamp,
+});
