@@ -1,0 +1,28 @@
+import { clustersOf } from './clusters';
+
+// A word with its hyphen and the spaces after it. No-break spaces stay inside words.
+const WORD = /[^ -]+-* *|-+ *| +/g;
+
+// Lets text fit a width that was measured from it and then rounded.
+const TOLERANCE = 1.001;
+
+/**
+ * Breaks a paragraph into lines no wider than `maxWidth`, by the async `measure(text)`. A word too
+ * long for a line, such as a link or a Chinese sentence, breaks between characters.
+ */
+export async function wrapParagraph(paragraph, maxWidth, measure) {
+  const fits = async (text) => (await measure(text.trimEnd())) <= maxWidth * TOLERANCE;
+  if (await fits(paragraph)) return [paragraph];
+
+  const lines = [''];
+  async function append(piece) {
+    const line = lines[lines.length - 1];
+    if (line === '' || (await fits(line + piece))) lines[lines.length - 1] += piece;
+    else lines.push(piece);
+  }
+
+  for (const word of paragraph.match(WORD) ?? []) {
+    for (const piece of (await fits(word)) ? [word] : clustersOf(word)) await append(piece);
+  }
+  return lines.map((line) => line.trimEnd());
+}
