@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { EC_LEVELS } from '../../constants/codes';
+import { EYE_SHAPES } from '../codes/eyeShapes';
+import { MODULE_SHAPES } from '../codes/moduleShapes';
 import { gradient, hexColor, id, timestamp } from './fields';
 
 /** The spec's StyleJSON. Parsing a partial style fills in the defaults. */
@@ -7,12 +10,12 @@ export const styleSchema = z.object({
   bg: hexColor.default('#FFFFFF'),
   transparentBg: z.boolean().default(false),
   gradient: gradient.nullish(),
-  moduleShape: z.string().default('square'),
-  eyeShape: z.string().default('square'),
+  moduleShape: z.enum(Object.keys(MODULE_SHAPES)).default('square'),
+  eyeShape: z.enum(Object.keys(EYE_SHAPES)).default('square'),
   eyeColor: hexColor.nullish(),
   logoUri: z.string().nullish(),
-  margin: z.number().default(4),
-  ecLevel: z.enum(['L', 'M', 'Q', 'H']).default('M'),
+  margin: z.number().min(0).default(4),
+  ecLevel: z.enum(Object.keys(EC_LEVELS)).default('M'),
   showText: z.boolean().default(true),
 });
 
