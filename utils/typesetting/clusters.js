@@ -8,10 +8,15 @@ const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe0e\uf
 /** What a reader takes for single characters. A font change or line break never splits one. */
 export const clustersOf = (text) => text.match(CLUSTER) ?? [];
 
-export const fontCovers = (font, cluster) =>
-  [...cluster].every(
-    (char) => font.hasGlyphForCodePoint(char.codePointAt(0)) || INVISIBLE.test(char),
-  );
+const GREEK = /[\u0370-\u03ff]/;
+
+const hasGlyph = (font, char) => font.hasGlyphForCodePoint(char.codePointAt(0));
+
+export function fontCovers(font, cluster) {
+  // Many fonts have Ω, μ and π as symbols only, which would leave a Greek word in two fonts.
+  if (GREEK.test(cluster) && !hasGlyph(font, 'ά')) return false;
+  return [...cluster].every((char) => hasGlyph(font, char) || INVISIBLE.test(char));
+}
 
 /** Composed accents, one kind of line break, and no control characters. */
 export const tidyText = (text) =>

@@ -22,7 +22,11 @@ export async function wrapParagraph(paragraph, maxWidth, measure) {
   }
 
   for (const word of paragraph.match(WORD) ?? []) {
-    for (const piece of (await fits(word)) ? [word] : clustersOf(word)) await append(piece);
+    if (await fits(word)) await append(word);
+    else {
+      if (lines[lines.length - 1] !== '') lines.push('');
+      for (const cluster of clustersOf(word)) await append(cluster);
+    }
   }
   return lines.map((line) => line.trimEnd());
 }
