@@ -22,3 +22,12 @@ export const CANVAS_PRESETS = [
   { id: 'a4', label: 'A4', width: 1240, height: 1754 },
   { id: 'letter', label: 'Letter', width: 1275, height: 1650 },
 ];
+
+/** The shortest that a layer's longer side can be made, in canvas pixels. */
+export const MIN_LAYER_SIDE = 8;
+export const MAX_LAYER_SIDE = 4 * MAX_CANVAS_SIDE;
+
+/** Multiples of the size at which the whole canvas shows. */
+export const ZOOM = { min: 0.5, max: 8, step: 1.5 };
+
+export const THUMBNAIL_SIDE = 360;

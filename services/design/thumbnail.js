@@ -1,0 +1,13 @@
+import { THUMBNAIL_SIDE } from '../../constants/designer';
+import { saveMedia } from '../files/media';
+import { encodeImage, withImage } from '../pixels/pixels';
+import { rasterizeScene } from '../pixels/sceneRaster';
+import { canvasScene } from './canvasScene';
+
+/** Draws a small picture of a canvas, and returns its path. */
+export async function saveThumbnail(canvas) {
+  const scale = THUMBNAIL_SIDE / Math.max(canvas.width, canvas.height);
+  const [width, height] = [canvas.width, canvas.height].map((side) => Math.ceil(side * scale));
+  const image = rasterizeScene(await canvasScene(canvas), { width, height });
+  return saveMedia(await withImage(image, (drawn) => encodeImage(drawn, 'png')), 'png');
+}

@@ -1,0 +1,16 @@
+import { SAMPLE_LINK } from '../../constants/designer';
+import { CODE_FORMATS, checkBarcode } from '../codes/formats';
+import { LAYER_TYPES } from './layerTypes';
+
+export const samplePayload = (format) =>
+  format === 'qr' ? SAMPLE_LINK : checkBarcode(format, CODE_FORMATS[format].example).value;
+
+/** The canvas with sample content in every code, hidden ones included. */
+export function withoutPayloads(canvas) {
+  const layers = canvas.layers.map((layer) => {
+    if (!LAYER_TYPES[layer.type].isCode) return layer;
+    const payload = samplePayload(layer.props.format ?? 'qr');
+    return { ...layer, props: { ...layer.props, payload } };
+  });
+  return { ...canvas, layers };
+}
