@@ -1,0 +1,3 @@
+import { parsePayload } from '../../../utils/payloads/parsePayload';
+
+export default ({ text }) => parsePayload(text);
