@@ -1,7 +1,8 @@
 import { imageSources } from '../../utils/scene/imageSources';
 import { compose, scaling, translation } from '../../utils/scene/matrix';
 import { groupNode } from '../../utils/scene/nodes';
-import { loadImage, paintImage } from './pixels';
+import { decodeImage, paintImage } from './pixels';
+import { readScenePicture } from './scenePicture';
 import { drawNode } from './skiaNodes';
 
 /** Calls `work(rasterize)`. Each picture is decoded once, however many scenes `work` draws. */
@@ -10,7 +11,8 @@ export async function withRasterizer(work) {
 
   async function rasterize(scene, { width, height, region, background }) {
     for (const source of imageSources(scene)) {
-      if (!images.has(source)) images.set(source, await loadImage(source));
+      if (images.has(source)) continue;
+      images.set(source, await decodeImage(await readScenePicture(source)));
     }
     const area = region ?? { x: 0, y: 0, width: scene.width, height: scene.height };
     const matrix = compose(
