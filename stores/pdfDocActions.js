@@ -1,0 +1,25 @@
+import { saveMedia } from '../services/files/media';
+import { newId } from '../services/random';
+import { AppError } from '../utils/AppError';
+import { now } from '../utils/records/fields';
+import { pdfDocs } from './pdfDocs';
+
+async function newPdfDoc({ name, bytes, pageCount }) {
+  const fileUri = await saveMedia(bytes, 'pdf').catch((cause) => {
+    const message = 'The PDF could not be saved. Free some space on this device, then retry.';
+    throw new AppError('not-saved', message, { cause });
+  });
+  return { id: newId(), name, fileUri, pageCount, sizeBytes: bytes.length, createdAt: now() };
+}
+
+/** Saves every `{ name, bytes, pageCount }` or none of them, and returns their PdfDocs. */
+export async function keepPdfs(results) {
+  const kept = [];
+  for (const result of results) kept.push(await newPdfDoc(result));
+  pdfDocs.replace([...kept, ...pdfDocs.all()]);
+  await pdfDocs.flush();
+  return kept;
+}
+
+export const keepPdf = async (name, bytes, pageCount) =>
+  (await keepPdfs([{ name, bytes, pageCount }]))[0];
