@@ -25,6 +25,7 @@ module.exports = [
   {
     rules: {
       'import/named': 'error',
+      'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
     },
@@ -43,4 +44,6 @@ module.exports = [
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },
+  // Playwright reads a fixture's needs from its first parameter's pattern, even an empty one.
+  { files: ['tests/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
 ];

@@ -2,11 +2,22 @@ const { ASSET_PATTERN } = require('./scripts/lib/nodeBuild');
 
 const assetTransform = { [ASSET_PATTERN.source]: '<rootDir>/tests/support/assetTransform.js' };
 const moduleNameMapper = {
-  '^bwip-js/generic$': '<rootDir>/node_modules/bwip-js/dist/bwip-js-gen.mjs',
+  '^bwip-js/browser$': '<rootDir>/node_modules/bwip-js/dist/bwip-js.mjs',
 };
 
 // Packages that publish only ES modules or JSX, which jest cannot load as they are.
-const ES_PACKAGES = ['bwip-js', 'unpdf', 'pdfjs-dist', 'paddleocr'];
+const ES_PACKAGES = [
+  'bwip-js',
+  'unpdf',
+  'pdfjs-dist',
+  'paddleocr',
+  'fontkit',
+  'restructure',
+  'dfa',
+  'unicode-properties',
+  'unicode-trie',
+  'brotli',
+];
 const PHONE_PACKAGES = [
   'react-native',
   '@react-native',

@@ -61,3 +61,6 @@ export const sizeOf = async (location) => fileAt(location).size;
 
 /** A URI that image views and native modules can open. It is not for storing. */
 export const uriOf = async (location) => (isUri(location) ? location : fileAt(location).uri);
+
+export const copy = async (from, to) =>
+  fileAt(from).copy(withFolder(fileAt(to)), { overwrite: true });

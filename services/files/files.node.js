@@ -51,3 +51,5 @@ export const list = async (path) => ((await exists(path)) ? fs.readdir(pathOf(pa
 export const sizeOf = async (location) => (await fs.stat(pathOf(location))).size;
 
 export const uriOf = async (location) => (isDataUri(location) ? location : pathOf(location));
+
+export const copy = async (from, to) => fs.copyFile(pathOf(from), await withFolder(to));

@@ -66,3 +66,5 @@ export async function uriOf(location) {
   }
   return objectUrls.get(location);
 }
+
+export const copy = async (from, to) => write(to, await blobAt(from));

@@ -13,3 +13,10 @@ export async function saveMedia(bytes, extension) {
   await files.write(path, bytes);
   return path;
 }
+
+/** Writes bytes or text to a passing file, and returns `{ name, location }` for sharing or saving. */
+export async function tempFile(name, data) {
+  const location = newTempPath(name);
+  await files.write(location, data);
+  return { name, location };
+}

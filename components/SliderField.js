@@ -1,0 +1,46 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../constants/layout';
+import { useTheme } from '../contexts/theme';
+import AppText from './AppText';
+import Labelled from './Labelled';
+
+/** `onChange` follows the thumb, and `onCommit` is called once when it is let go. */
+export default function SliderField({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  format = String,
+  hint,
+  onChange,
+  onCommit,
+}) {
+  const { colors } = useTheme();
+  const shown = (
+    <AppText variant="control" tone="accent">
+      {format(value)}
+    </AppText>
+  );
+  return (
+    <Labelled label={label} aside={shown} hint={hint} style={styles.field}>
+      <Slider
+        accessibilityLabel={label}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={step}
+        tapToSeek
+        onValueChange={onChange}
+        onSlidingComplete={onCommit}
+        minimumTrackTintColor={colors.accentFill}
+        maximumTrackTintColor={colors.switchOff}
+        thumbTintColor={colors.accentFill}
+        style={styles.slider}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 0 }, slider: { height: TOUCH_TARGET } });

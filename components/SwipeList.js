@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+import { SwipeListView } from 'react-native-swipe-list-view';
+import { SPACE } from '../constants/layout';
+import { useTheme } from '../contexts/theme';
+import Icon from './Icon';
+import Tappable from './Tappable';
+
+const OPEN_WIDTH = 76;
+
+function SwipeAction({ icon, fill, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <Tappable style={[styles.action, { backgroundColor: colors[fill] }]} {...props}>
+      <Icon name={icon} size={24} tone="onFill" />
+    </Tappable>
+  );
+}
+
+/**
+ * A virtualised list of records. Swiping a row left uncovers `onDelete`, and right `onFavorite`.
+ * `renderItem(record)` gives a ListCard, and `labelOf(record)` names it for screen readers.
+ */
+export default function SwipeList({
+  data,
+  renderItem,
+  labelOf,
+  onDelete,
+  onFavorite,
+  header,
+  empty,
+  bottomPadding = SPACE.lg,
+  ...props
+}) {
+  function renderActions({ item }, rows) {
+    const closing = (action) => () => {
+      rows[item.id]?.closeRow();
+      return action(item);
+    };
+    return (
+      <View style={styles.actions}>
+        <SwipeAction
+          icon="trash"
+          fill="dangerFill"
+          label={`Delete ${labelOf(item)}`}
+          onPress={closing(onDelete)}
+        />
+        {onFavorite ? (
+          <SwipeAction
+            icon={item.favorite ? 'star-outline' : 'star'}
+            fill="accentFill"
+            label={`${item.favorite ? 'Unfavourite' : 'Favourite'} ${labelOf(item)}`}
+            onPress={closing(onFavorite)}
+          />
+        ) : null}
+      </View>
+    );
+  }
+
+  return (
+    <SwipeListView
+      data={data}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View>{renderItem(item)}</View>}
+      renderHiddenItem={renderActions}
+      leftOpenValue={OPEN_WIDTH}
+      rightOpenValue={-OPEN_WIDTH}
+      disableRightSwipe={!onFavorite}
+      recalculateHiddenLayout
+      closeOnRowBeginSwipe
+      initialNumToRender={8}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      contentContainerStyle={[styles.content, { paddingBottom: bottomPadding }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: SPACE.lg, gap: 10 },
+  actions: {
+    flex: 1,
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+  },
+  action: {
+    width: 52,
+    height: 52,
+    borderRadius: 26,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

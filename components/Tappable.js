@@ -1,0 +1,47 @@
+import { useRef } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { showError } from '../stores/overlays';
+
+const DOUBLE_TAP_MS = 350;
+
+/**
+ * The base of every control. A failure of `onPress` is shown. Unless it is `repeatable`, a tap is
+ * ignored when it doubles the last one or while an async `onPress` is still running.
+ */
+export default function Tappable({
+  label,
+  role = 'button',
+  onPress,
+  repeatable,
+  disabled,
+  style,
+  ...props
+}) {
+  const busyUntil = useRef(0);
+
+  async function handlePress() {
+    const pressedAt = Date.now();
+    if (!repeatable && pressedAt < busyUntil.current) return;
+    busyUntil.current = Infinity;
+    try {
+      await onPress?.();
+    } catch (error) {
+      showError(error);
+    } finally {
+      busyUntil.current = pressedAt + DOUBLE_TAP_MS;
+    }
+  }
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 }, disabled: { opacity: 0.4 } });

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { RADIUS, SPACE } from '../constants/layout';
+import { FACES } from '../constants/typography';
+import { useTheme } from '../contexts/theme';
+import IconButton from './IconButton';
+import Labelled from './Labelled';
+
+const SECRET_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
+
+/** A labelled TextInput. `secret` masks it and adds an eye; `hideLabel` keeps the label for screen readers. */
+export default function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  secret,
+  leading,
+  trailing,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const { colors, isDark } = useTheme();
+  const [isFocused, setFocused] = useState(false);
+  const [isRevealed, setRevealed] = useState(false);
+  const idleBorder = isFocused ? colors.accent : colors.border;
+
+  return (
+    <Labelled label={hideLabel ? null : label} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          styles.box,
+          { backgroundColor: colors.field, borderColor: error ? colors.danger : idleBorder },
+        ]}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.muted}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={1.6}
+          secureTextEntry={secret && !isRevealed}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            props.multiline && styles.multiline,
+            { color: colors.text },
+            inputStyle,
+          ]}
+          {...(secret && SECRET_INPUT)}
+          {...props}
+        />
+        {secret ? (
+          <IconButton
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? 'Hide what is typed' : 'Show what is typed'}
+            tone="muted"
+            repeatable
+            onPress={() => setRevealed(!isRevealed)}
+          />
+        ) : (
+          trailing
+        )}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field, borderWidth: 1.5 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.md,
+    fontFamily: FACES.medium,
+    fontSize: 16,
+    // The box's border shows focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 104, textAlignVertical: 'top' },
+});

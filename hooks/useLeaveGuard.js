@@ -1,0 +1,29 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { confirm } from '../stores/overlays';
+
+/**
+ * Asks before a screen with unsaved changes is left. It returns `allowLeaving`: call it after
+ * saving, just before navigating away.
+ */
+export function useLeaveGuard(hasChanges, message = 'Your changes have not been saved.') {
+  const [isLeaving, setLeaving] = useState(false);
+
+  const disablePrevention = usePreventRemove(hasChanges && !isLeaving, async ({ repeat }) => {
+    const shouldDiscard = await confirm({
+      title: 'Discard changes?',
+      message,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    });
+    if (!shouldDiscard) return;
+    setLeaving(true);
+    repeat();
+  });
+
+  return () => {
+    setLeaving(true);
+    disablePrevention();
+  };
+}
