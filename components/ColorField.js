@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { SWATCHES } from '../constants/swatches';
+import { useTheme } from '../contexts/theme';
+import { palette } from '../stores/palette';
+import { BLACK, inkOn } from '../utils/colors/colors';
+import AppText from './AppText';
+import ColorSheet from './colors/ColorSheet';
+import Swatch from './colors/Swatch';
+import SwatchStrip from './colors/SwatchStrip';
+import Icon from './Icon';
+import Labelled from './Labelled';
+
+/** A `#RRGGBB` colour: a custom one, one of the saved palette, or a standard swatch. */
+export default function ColorField({ label, value, hint, onChange }) {
+  const { colors } = useTheme();
+  const [isMixing, setMixing] = useState(false);
+  const current = value?.toUpperCase();
+  const saved = palette.useAll().map(({ hex, label: name }) => [hex, name || SWATCHES[hex] || hex]);
+  const isSaved = ([hex]) => saved.some(([savedHex]) => savedHex === hex);
+  const choices = [...saved, ...Object.entries(SWATCHES).filter((swatch) => !isSaved(swatch))];
+  const isCustom = Boolean(current) && !choices.some(([hex]) => hex === current);
+
+  const shown = (
+    <AppText variant="caption" tone="muted" mono>
+      {current}
+    </AppText>
+  );
+  return (
+    <Labelled label={label} aside={shown} hint={hint}>
+      <SwatchStrip label={label}>
+        <Swatch
+          label="Custom colour"
+          color={isCustom ? current : colors.field}
+          selected={isCustom}
+          onPress={() => setMixing(true)}
+        >
+          <Icon name="color-palette-outline" color={isCustom ? inkOn(current) : colors.accent} />
+        </Swatch>
+        {choices.map(([hex, name]) => (
+          <Swatch
+            key={hex}
+            label={name}
+            color={hex}
+            selected={hex === current}
+            onPress={() => onChange(hex)}
+          />
+        ))}
+      </SwatchStrip>
+      {isMixing ? (
+        <ColorSheet
+          title={label ?? 'Colour'}
+          initial={current ?? BLACK}
+          onClose={() => setMixing(false)}
+          onDone={(hex) => {
+            setMixing(false);
+            onChange(hex);
+          }}
+        />
+      ) : null}
+    </Labelled>
+  );
+}
