@@ -84,6 +84,7 @@ export const CODE_FORMATS = {
   },
   code39: {
     isLinear: true,
+    isUppercase: true,
     label: 'Code 39',
     usedFor: 'Asset tags',
     hint: 'Capitals, digits, spaces and - . $ / + %',
@@ -114,6 +115,7 @@ export const CODE_FORMATS = {
   },
   codabar: {
     isLinear: true,
+    isUppercase: true,
     label: 'Codabar',
     usedFor: 'Libraries, labs',
     hint: 'Digits and - $ : / . +. Without a letter A to D at each end, A is added.',

@@ -1,0 +1,74 @@
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Inline from '../../components/Inline';
+import Labelled from '../../components/Labelled';
+import Segmented from '../../components/Segmented';
+import SliderField from '../../components/SliderField';
+import StoredImage from '../../components/StoredImage';
+import { EC_LEVELS, LOGO_PIXELS, MAX_MARGIN } from '../../constants/codes';
+import { TOUCH_TARGET } from '../../constants/layout';
+import { usePickImages } from '../../hooks/usePickImages';
+import { squareLogo } from '../../services/images/squareLogo';
+import { levelOf } from '../../utils/codes/qrCapacity';
+import { countOf } from '../../utils/words';
+
+export default function QrLayoutCard({ style, onChange }) {
+  const pickImages = usePickImages();
+  const level = levelOf(style);
+  const levels = Object.entries(EC_LEVELS).map(([value, caption]) => ({
+    value,
+    label: value,
+    caption,
+    disabled: Boolean(style.logoUri) && value !== level,
+  }));
+
+  async function pickLogo() {
+    const [image] = await pickImages({ maxSide: LOGO_PIXELS });
+    if (image) onChange({ logoUri: await squareLogo(image) });
+  }
+
+  return (
+    <Card icon="options-outline" title="Logo and layout">
+      <Labelled label="Logo">
+        {style.logoUri ? (
+          <Inline>
+            <StoredImage location={style.logoUri} label="The logo" style={styles.logo} />
+            <Button grow compact variant="neutral" title="Change logo" onPress={pickLogo} />
+            <Button
+              grow
+              compact
+              variant="tinted"
+              tone="danger"
+              title="Remove logo"
+              onPress={() => onChange({ logoUri: null })}
+            />
+          </Inline>
+        ) : (
+          <Button variant="dashed" icon="image-outline" title="Add a logo" onPress={pickLogo} />
+        )}
+      </Labelled>
+      <SliderField
+        label="Margin"
+        value={style.margin}
+        min={0}
+        max={MAX_MARGIN}
+        format={(margin) => countOf(margin, 'module')}
+        onChange={(margin) => onChange({ margin })}
+      />
+      <Segmented
+        label="Error correction"
+        hint={
+          style.logoUri
+            ? 'A logo hides part of the code, so the level stays at H.'
+            : 'The share of damage that a code survives. Higher levels make it denser.'
+        }
+        options={levels}
+        value={level}
+        onChange={(ecLevel) => !style.logoUri && onChange({ ecLevel })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ logo: { width: TOUCH_TARGET, height: TOUCH_TARGET } });
