@@ -15,9 +15,30 @@ export const PAPERS = {
 };
 
 export const LENGTH_UNITS = {
-  mm: { label: 'mm', mm: 1, decimals: 1 },
-  in: { label: 'in', mm: 25.4, decimals: 2 },
+  mm: { mm: 1, decimals: 1 },
+  in: { mm: 25.4, decimals: 3 },
 };
 
 /** The long side on paper. Most printers cannot reach the outer few millimetres. */
 export const PRINT_SIZE_MM = { min: 5, initial: 80, pageMargin: 5 };
+
+/** Modules under `least` are too small to scan; the size that is offered gives them `ample`. */
+export const MODULE_PIXELS = { least: 2, ample: 4 };
+
+/** The narrowest module on paper: the retail standard's for bars, a phone camera's for the rest. */
+export const MIN_MODULE_MM = { linear: 0.26, matrix: 0.4 };
+
+/** The scan check of an animation looks at this many frames, evenly spread. */
+export const CHECKED_FRAMES = 4;
+
+/** Drawing and encoding without a JIT, as `npm run bench export` measures it, rounded up. */
+export const GIF_SECONDS_PER_MEGAPIXEL = 0.35;
+
+/** A capture that needs more than this is drawn with Skia, which holds one bitmap. */
+export const CAPTURE_MAX_BYTES = 256 * 1024 * 1024;
+
+/** Android reports no load for a picture that it has in memory, so the wait has an end. */
+export const CAPTURE_IMAGE_WAIT_MS = 800;
+
+/** The chequers that show where a preview is transparent, in both themes. */
+export const CHEQUER_COLORS = ['#FFFFFF', '#E5E5EA'];
