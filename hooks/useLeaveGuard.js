@@ -2,22 +2,24 @@ import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
 import { confirm } from '../stores/overlays';
 
+export const confirmDiscard = (message = 'Your changes have not been saved.') =>
+  confirm({
+    title: 'Discard changes?',
+    message,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+
 /**
  * Asks before a screen with unsaved changes is left. It returns `allowLeaving`: call it after
  * saving, just before navigating away.
  */
-export function useLeaveGuard(hasChanges, message = 'Your changes have not been saved.') {
+export function useLeaveGuard(hasChanges, message) {
   const [isLeaving, setLeaving] = useState(false);
 
   const disablePrevention = usePreventRemove(hasChanges && !isLeaving, async ({ repeat }) => {
-    const shouldDiscard = await confirm({
-      title: 'Discard changes?',
-      message,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-    if (!shouldDiscard) return;
+    if (!(await confirmDiscard(message))) return;
     setLeaving(true);
     repeat();
   });

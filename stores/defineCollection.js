@@ -80,13 +80,16 @@ export function defineCollection({ key, label, schema, migrations = [], storage 
     return checked;
   }
 
-  /** Removes a record, and returns a function that puts it back where it was. */
-  function remove(id) {
-    const index = all().findIndex((item) => item.id === id);
-    const removed = all()[index];
-    replace(all().filter((item) => item !== removed));
+  /** Removes a record or several, and returns a function that puts them back where they were. */
+  function remove(ids) {
+    const leaving = new Set([].concat(ids));
+    const removed = [...all().entries()].filter(([, item]) => leaving.has(item.id));
+    replace(all().filter((item) => !leaving.has(item.id)));
     return () => {
-      if (removed && !find(id)) replace([...all().slice(0, index), removed, ...all().slice(index)]);
+      const items = all().slice();
+      const present = new Set(items.map((item) => item.id));
+      for (const [index, item] of removed) if (!present.has(item.id)) items.splice(index, 0, item);
+      replace(items);
     };
   }
 

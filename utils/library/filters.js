@@ -1,0 +1,36 @@
+import { CODE_FORMATS } from '../codes/formats';
+import { CONTENT_TYPES, describePayload } from '../payloads/contentTypes';
+import { createSearch } from '../search';
+
+export const CODE_FILTERS = {
+  all: { label: 'All', keeps: () => true },
+  qr: { label: 'QR', keeps: (code) => code.kind === 'qr' },
+  barcode: { label: 'Barcodes', keeps: (code) => code.kind === 'barcode' },
+  saved: { label: 'Saved', keeps: (code) => code.saved },
+  history: { label: 'History', keeps: (code) => code.source === 'scanned' },
+  favorites: { label: 'Favourites', keeps: (code) => code.favorite },
+};
+
+/** The fixed filters, then one for each folder and for Unfiled, by id. */
+export function filtersWith(folders) {
+  if (folders.length === 0) return CODE_FILTERS;
+  const ids = new Set(folders.map((folder) => folder.id));
+  const byFolder = folders.map(({ id, name }) => [
+    id,
+    { label: name, icon: 'folder-outline', keeps: (code) => code.folderId === id },
+  ]);
+  const unfiled = { label: 'Unfiled', keeps: (code) => !ids.has(code.folderId) };
+  return { ...CODE_FILTERS, ...Object.fromEntries(byFolder), unfiled };
+}
+
+export const titleOf = (code) => code.name || describePayload(code.payload);
+
+// Wi-Fi passwords and ciphertext are not searched.
+function searchTextOf(code) {
+  const isSecret = code.encrypted || code.contentType === 'wifi';
+  const content = isSecret ? describePayload(code.payload) : code.payload;
+  const kinds = `${CODE_FORMATS[code.format]?.label} ${CONTENT_TYPES[code.contentType]?.label}`;
+  return `${code.name ?? ''} ${content} ${kinds}`;
+}
+
+export const searchCodes = createSearch(searchTextOf);
