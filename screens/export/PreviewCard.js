@@ -9,7 +9,7 @@ import SceneView from '../../components/SceneView';
 import { MAX_PAGE_WIDTH, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 
-const HEIGHT_SHARE = 0.25;
+const HEIGHT_SHARES = { usual: 0.25, tall: 0.36 };
 const SIDE_PADDING = 4 * SPACE.lg + 2;
 
 function badgeOf(verdict) {
@@ -20,11 +20,19 @@ function badgeOf(verdict) {
 }
 
 /** The file as it will look, its measurements, and what the scan check says about it. */
-export default function PreviewCard({ scene, summary, hasCodes, verdict, lastVerdict, onFix }) {
+export default function PreviewCard({
+  scene,
+  summary,
+  isTall,
+  hasCodes,
+  verdict,
+  lastVerdict,
+  onFix,
+}) {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const room = Math.min(window.width, MAX_PAGE_WIDTH) - SIDE_PADDING;
-  const height = Math.round(window.height * HEIGHT_SHARE);
+  const height = Math.round(window.height * HEIGHT_SHARES[isTall ? 'tall' : 'usual']);
   const width = scene && Math.floor(Math.min(room, (height * scene.width) / scene.height));
   // The last warning stays during the next check, so that the fields below it do not jump.
   const { problems = [], fix } = lastVerdict ?? {};

@@ -6,7 +6,7 @@ import { isCancelled } from '../../utils/tasks';
 export const verdictOf = (check, task) =>
   check(task).catch((error) => {
     if (isCancelled(error)) throw error;
-    return { hasCodes: true, problems: [`The scan check could not run. ${error.message}`] };
+    return { problems: [`The scan check could not run. ${error.message}`] };
   });
 
 /** The verdict of `check(task)` once changes have paused, and undefined until then. */

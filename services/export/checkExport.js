@@ -59,19 +59,17 @@ async function checkFrame(scene, options) {
 }
 
 /**
- * The scan check of what `renderExport` would write: `{ hasCodes, problems, fix? }`. A `fix` is
+ * The scan check of what `renderExport` would write: `{ problems, fix? }`. A `fix` is
  * `{ label, changes }`, a change to the Export sheet's values that mends the problem.
  */
 export async function checkExport(subject, options, task) {
-  let hasCodes = false;
   for (const frame of framesToCheck(subject, options)) {
     await checkpoint(task);
     const scene = await subject.sceneAt(frame);
     if (findCodes(scene).length === 0) continue;
-    hasCodes = true;
     const { problems, fix } = await checkFrame(scene, options);
     const when = frame > 0 ? `In frame ${frame + 1}: ` : '';
-    if (problems.length > 0) return { hasCodes, problems: problems.map((p) => when + p), fix };
+    if (problems.length > 0) return { problems: problems.map((p) => when + p), fix };
   }
-  return { hasCodes, problems: [] };
+  return { problems: [] };
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LENGTH_UNITS } from '../../constants/export';
 
 /** A typed number with a point or a comma, or NaN. */
-export const typedNumber = (text) =>
+const typedNumber = (text) =>
   /^\s*(\d+[.,]?\d*|[.,]\d+)\s*$/.test(text) ? Number(text.replace(',', '.')) : NaN;
 
 export const typedMm = (text, unit) => typedNumber(text) * LENGTH_UNITS[unit].mm;
@@ -21,7 +21,10 @@ export const wholeField = (min, max, suffix = '') =>
   z
     .string()
     .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
-    .refine((n) => n >= min && n <= max, `Enter a whole number from ${min} to ${max}${suffix}.`);
+    .refine((n) => n >= min && n <= max, {
+      message: `Enter a whole number from ${min} to ${max}${suffix}.`,
+      abort: true,
+    });
 
 /** A form field that holds a length in `unit`, and gives millimetres. */
 export function lengthField(unit, minMm, maxMm) {
