@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useLoaded } from '../../hooks/useLoaded';
@@ -22,7 +22,7 @@ export function useBarcodeDraft(initial) {
     style: { ...DEFAULT_STYLE, ...initial.style },
   });
   const [style, setStyle] = useState(start.style);
-  const { control, setValue, trigger, clearErrors } = useForm({
+  const { control, getValues, setValue, trigger, clearErrors } = useForm({
     defaultValues: { format: start.format, typed: start.typed },
     resolver: zodResolver(schema),
     mode: 'onChange',
@@ -34,11 +34,10 @@ export function useBarcodeDraft(initial) {
     useCallback(() => codeScene({ format, payload, style }), [format, payload, style]),
   );
 
-  function changeFormat(next) {
-    setValue('format', next);
-    if (typed) trigger('typed');
+  useEffect(() => {
+    if (getValues('typed')) trigger('typed');
     else clearErrors();
-  }
+  }, [format, getValues, trigger, clearErrors]);
 
   const hasNewContent = typed !== start.typed || (Boolean(typed) && format !== start.format);
   return {
@@ -47,7 +46,7 @@ export function useBarcodeDraft(initial) {
     typed,
     value,
     style,
-    changeFormat,
+    changeFormat: (next) => setValue('format', next),
     changeStyle: (part) => setStyle((current) => ({ ...current, ...part })),
     code: value && scene ? { format, payload: value, style } : undefined,
     hasChanges: hasNewContent || JSON.stringify(style) !== JSON.stringify(start.style),

@@ -13,7 +13,8 @@ const retail = { isLinear: true, isGtin: true, isNumeric: true };
 
 /**
  * Every symbology the app draws. `encoder` holds bwip-js's options, `rule` checks a typed value,
- * and `capacity` is the bytes of any kind that a two-dimensional barcode is sure to hold.
+ * `shortest` is the least length that scanners accept, and `capacity` is the bytes of any kind
+ * that a two-dimensional barcode is sure to hold.
  */
 export const CODE_FORMATS = {
   qr: { label: 'QR code', rule: anyTextRule },
@@ -109,6 +110,7 @@ export const CODE_FORMATS = {
     hint: 'An even number of digits. Cartons use 14.',
     example: '15400141288763',
     rule: itfRule,
+    shortest: 6,
     encoder: { bcid: 'interleaved2of5' },
     // bwip-js makes wide bars twice as wide; the standard prefers three times, which reads better.
     wideBar: 3,
@@ -121,6 +123,7 @@ export const CODE_FORMATS = {
     hint: 'Digits and - $ : / . +. Without a letter A to D at each end, A is added.',
     example: 'A40156B',
     rule: codabarRule,
+    shortest: 4,
     encoder: { bcid: 'rationalizedCodabar' },
   },
   datamatrix: {
