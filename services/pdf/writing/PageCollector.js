@@ -1,0 +1,79 @@
+import { checkpoint } from '../../../utils/tasks';
+import { newPdf } from '../../export/sceneToPdf';
+import { FormCollector, fieldChain } from './FormCollector';
+import { LayerCollector } from './LayerCollector';
+import { resolveLink } from './links';
+import { ObjectCopier } from './ObjectCopier';
+import { dictOf, listAt, name, valueAt } from './objects';
+import { savePdf } from './savePdf';
+
+/** Entries of a page that lead to other pages, or to an editor's copy of the whole file. */
+const NOT_COPIED = new Set(['Parent', 'B', 'StructParents', 'PieceInfo', 'DPart'].map(name));
+
+const PAGES_PER_STEP = 25;
+
+/** Admits the pages with their annotations and fields, and returns the fields' chains. */
+function admitPages(source, pages, copier) {
+  const { context } = source.doc;
+  pages.forEach(({ dict }) => copier.admit(dict));
+  const chains = [];
+  for (const ref of pages.flatMap(({ dict }) => listAt(dict, 'Annots'))) {
+    const annotation = dictOf(context.lookup(ref));
+    const link = resolveLink(source, annotation);
+    if (link && !copier.admits(link.page)) continue;
+    copier.admit(annotation);
+    const chain = valueAt(annotation, 'Subtype') === name('Widget') ? fieldChain(context, ref) : [];
+    chain.forEach(({ dict }) => copier.admit(dict));
+    if (chain.length > 0) chains.push(chain);
+  }
+  return chains;
+}
+
+/** A new PDF of pages from other files, with their form values, annotations and layers. */
+export class PageCollector {
+  #doc;
+  #pageRefs = [];
+  #form;
+  #layers = new LayerCollector();
+
+  static async create() {
+    const collector = new PageCollector();
+    collector.#doc = await newPdf();
+    collector.#form = new FormCollector(collector.#doc.context);
+    return collector;
+  }
+
+  /** `pages` are some or all of `source.pages`. */
+  async add(source, pages, task) {
+    const { context, catalog } = this.#doc;
+    const trimsResources = pages.length < source.pages.length;
+    const copier = new ObjectCopier(source, context, { trimsResources });
+    const fields = admitPages(source, pages, copier);
+    const refs = pages.map(() => context.nextRef());
+    pages.forEach(({ ref }, index) => copier.redirect(ref, refs[index]));
+
+    for (const [index, { dict }] of pages.entries()) {
+      if (index % PAGES_PER_STEP === 0) await checkpoint(task, index / pages.length);
+      const page = copier.copyEntries(dict, NOT_COPIED);
+      page.set(name('Type'), name('Page'));
+      page.set(name('Parent'), catalog.get(name('Pages')));
+      context.assign(refs[index], page);
+      copier.finish();
+      this.#pageRefs.push(refs[index]);
+    }
+    this.#form.add(source, fields, copier);
+    this.#layers.add(source, copier);
+    copier.finish();
+  }
+
+  async save(task) {
+    const { context, catalog } = this.#doc;
+    const pageCount = this.#pageRefs.length;
+    // All at once: pdf-lib's addPage walks the pages so far each time.
+    catalog.Pages().set(name('Kids'), context.obj(this.#pageRefs));
+    catalog.Pages().set(name('Count'), context.obj(pageCount));
+    this.#form.writeTo(catalog);
+    this.#layers.writeTo(catalog);
+    return { bytes: await savePdf(this.#doc, task), pageCount };
+  }
+}

@@ -1,0 +1,46 @@
+import { PDFArray, PDFDict, PDFName, PDFStream } from 'pdf-lib';
+
+// Lenient reading of pdf-lib's objects: an entry of the wrong kind counts as missing.
+
+export const name = PDFName.of;
+
+export const dictOf = (object) => {
+  if (object instanceof PDFStream) return object.dict;
+  return object instanceof PDFDict ? object : undefined;
+};
+
+/** An entry's value, with a reference followed. */
+export const valueAt = (dict, key) => dict?.lookup(name(key));
+
+export const dictAt = (dict, key) => dictOf(valueAt(dict, key));
+
+/** An array entry's items, with references kept. */
+export function listAt(dict, key) {
+  const array = valueAt(dict, key);
+  return array instanceof PDFArray ? array.asArray() : [];
+}
+
+/** The dictionaries in an array entry. */
+export const dictsAt = (dict, key) =>
+  listAt(dict, key)
+    .map((item) => dictOf(dict.context.lookup(item)))
+    .filter(Boolean);
+
+export const textAt = (dict, key) => valueAt(dict, key)?.decodeText?.();
+
+/** Every node of a tree linked by /Kids, in order, as `{ ref, dict, parent }`. Loops are cut. */
+export function treeNodes(context, roots) {
+  const nodes = [];
+  const branches = new Set();
+  const pending = roots.map((ref) => ({ ref })).reverse();
+  while (pending.length > 0) {
+    const node = pending.pop();
+    node.dict = dictOf(context.lookup(node.ref));
+    if (!node.dict || branches.has(node.dict)) continue;
+    nodes.push(node);
+    const kids = listAt(node.dict, 'Kids');
+    if (kids.length > 0) branches.add(node.dict);
+    for (const ref of kids.reverse()) pending.push({ ref, parent: node });
+  }
+  return nodes;
+}
