@@ -17,7 +17,10 @@ function inTurn(change) {
 
 function refuseUnlessDraft(invoice) {
   if (invoice && invoice.status !== 'draft') {
-    throw new AppError('read-only', `Invoice ${invoice.number} is issued and can't be changed.`);
+    throw new AppError(
+      'read-only',
+      `Invoice ${invoice.number} is issued, so it can't be changed or deleted.`,
+    );
   }
 }
 

@@ -10,3 +10,13 @@ export const nextNumber = (counter, invoices) =>
   invoices.reduce((next, { number }) => Math.max(next, Number(number) + 1), counter);
 
 export const invoiceTitle = ({ number }) => (number ? `Invoice ${number}` : 'Draft invoice');
+
+/** What to tell someone who is about to issue, with anything that they may have forgotten. */
+export function issueWarning({ buyer, lines }, seller) {
+  const gaps = [
+    !seller.name && 'Your seller profile has no name.',
+    !buyer.name && 'The buyer has no name.',
+    lines.some((line) => !line.desc) && 'A line has no description.',
+  ];
+  return [...gaps.filter(Boolean), "An issued invoice can't be edited or deleted."].join(' ');
+}

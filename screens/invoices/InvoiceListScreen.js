@@ -1,0 +1,85 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import Button from '../../components/Button';
+import ChipGroup from '../../components/ChipGroup';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import IconTile from '../../components/IconTile';
+import ListCard from '../../components/ListCard';
+import Page from '../../components/Page';
+import SwipeList from '../../components/SwipeList';
+import { INVOICE_STATUSES } from '../../constants/invoices';
+import { deleteDraft } from '../../stores/invoiceActions';
+import { invoices } from '../../stores/invoices';
+import { showUndoToast } from '../../stores/overlays';
+import { formatMoney } from '../../utils/invoices/amounts';
+import { formatDate } from '../../utils/invoices/calendarDates';
+import { invoiceTitle } from '../../utils/invoices/numbering';
+import { totalsOf } from '../../utils/invoices/totals';
+import StatusBadge from './StatusBadge';
+
+const nameOf = (invoice) => invoice.buyer.name || invoiceTitle(invoice);
+
+export default function InvoiceListScreen() {
+  const router = useRouter();
+  const all = invoices.useAll();
+  const [status, setStatus] = useState(null);
+  const withStatus = (wanted) => all.filter((invoice) => !wanted || invoice.status === wanted);
+  const filters = [[null, { label: 'All' }], ...Object.entries(INVOICE_STATUSES)].map(
+    ([value, { label }]) => ({ value, label, count: withStatus(value).length }),
+  );
+  const create = { title: 'New invoice', icon: 'add', onPress: () => router.push('/invoice') };
+
+  const renderInvoice = (invoice) => (
+    <ListCard
+      leading={<IconTile {...INVOICE_STATUSES[invoice.status]} />}
+      title={nameOf(invoice)}
+      badges={<StatusBadge invoice={invoice} withNumber />}
+      caption={`${formatMoney(totalsOf(invoice).total, invoice.currency)} · Due ${formatDate(invoice.dueDate)}`}
+      onPress={() => router.push({ pathname: '/invoice', params: { id: invoice.id } })}
+    />
+  );
+
+  return (
+    <Page
+      title="Invoices"
+      scroll={false}
+      actions={
+        <IconButton
+          icon="business-outline"
+          label="Seller profile"
+          onPress={() => router.push('/seller')}
+        />
+      }
+      footer={all.length > 0 ? <Button grow {...create} /> : null}
+    >
+      <SwipeList
+        data={withStatus(status)}
+        renderItem={renderInvoice}
+        labelOf={nameOf}
+        onDelete={({ id }) => showUndoToast('Draft deleted', deleteDraft(id))}
+        header={
+          all.length > 0 ? (
+            <ChipGroup scroll options={filters} value={status} onChange={setStatus} />
+          ) : null
+        }
+        empty={
+          all.length > 0 ? (
+            <EmptyState
+              icon="receipt-outline"
+              title={`No ${status} invoices`}
+              hint="Choose All to see the others."
+            />
+          ) : (
+            <EmptyState
+              icon="receipt-outline"
+              title="No invoices yet"
+              hint="Bill a customer with a PDF."
+              action={create}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { useFieldArray } from 'react-hook-form';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Notice from '../../components/Notice';
+import { MAX_INVOICE_LINES } from '../../constants/invoices';
+import { showUndoToast } from '../../stores/overlays';
+import { BLANK_LINE } from '../../utils/invoices/invoiceForm';
+import LineFields from './LineFields';
+
+export default function LinesCard({ form }) {
+  const { control, getValues } = form;
+  const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
+
+  function removeLine(index) {
+    const line = getValues(`lines.${index}`);
+    remove(index);
+    showUndoToast('Line removed', () => insert(index, line, { shouldFocus: false }), line.desc);
+  }
+
+  return (
+    <Card title="Items" icon="list-outline">
+      {fields.map((field, index) => (
+        <LineFields
+          key={field.id}
+          form={form}
+          index={index}
+          onRemove={fields.length > 1 ? () => removeLine(index) : null}
+        />
+      ))}
+      {fields.length < MAX_INVOICE_LINES ? (
+        <Button variant="dashed" icon="add" title="Add line" onPress={() => append(BLANK_LINE)} />
+      ) : (
+        <Notice message={`An invoice holds at most ${MAX_INVOICE_LINES} lines.`} />
+      )}
+    </Card>
+  );
+}
