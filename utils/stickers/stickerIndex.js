@@ -1,11 +1,10 @@
 import { MAX_RECENT_STICKERS } from '../../constants/stickers';
+import { foldText } from '../search';
 
 /** Lower-case words without accents, each with a space on either side: ' cafe au lait '. */
 const searchable = (text) =>
-  ` ${text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
+  ` ${foldText(text)
+    .replace(/['’]/g, '')
     .replace(/\bwi-fi\b/g, 'wifi')
     .replace(/[\s,.:()-]+/g, ' ')
     .trim()} `;

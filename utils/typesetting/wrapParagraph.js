@@ -1,7 +1,7 @@
 import { clustersOf } from './clusters';
 
-// A word with its hyphen and the spaces after it. No-break spaces stay inside words.
-const WORD = /[^ -]+-* *|-+ *| +/g;
+// A word with the spaces after it, or its part up to a hyphen, unless that would split "Wi-Fi".
+const WORD = /[^ ]{3,}?-(?=[^ ]{3})|[^ ]+ *| +/g;
 
 // Lets text fit a width that was measured from it and then rounded.
 const TOLERANCE = 1.001;

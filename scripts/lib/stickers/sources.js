@@ -78,7 +78,8 @@ function listIcons() {
       category: ICON_GROUPS[group],
       // Starred tags are release notes, such as *new*.
       tags: [...name.split('-'), ...tags.filter((tag) => !tag.startsWith('*'))],
-      body: icons[`${name}-fill`].body,
+      // Filled, the Wi-Fi sign is a bare wedge.
+      body: icons[`${name}-${name.startsWith('wifi') ? 'bold' : 'fill'}`].body,
     }));
 }
 
