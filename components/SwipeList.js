@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SwipeListView } from 'react-native-swipe-list-view';
+import { SwipeListView, SwipeRow } from 'react-native-swipe-list-view';
 import { SPACE } from '../constants/layout';
 import { useTheme } from '../contexts/theme';
 import Icon from './Icon';
@@ -25,13 +25,14 @@ export default function SwipeList({
   renderItem,
   labelOf,
   onDelete,
+  canDelete = () => true,
   onFavorite,
   header,
   empty,
   bottomPadding = SPACE.lg,
   ...props
 }) {
-  function renderActions({ item }, rows) {
+  function renderActions(item, rows) {
     const closing = (action) => () => {
       rows[item.id]?.closeRow();
       return action(item);
@@ -56,16 +57,24 @@ export default function SwipeList({
     );
   }
 
+  const renderRow = ({ item }, rows) => (
+    <SwipeRow
+      leftOpenValue={OPEN_WIDTH}
+      rightOpenValue={-OPEN_WIDTH}
+      disableLeftSwipe={!canDelete(item)}
+      disableRightSwipe={!onFavorite}
+      recalculateHiddenLayout
+    >
+      {canDelete(item) ? renderActions(item, rows) : <View />}
+      <View>{renderItem(item)}</View>
+    </SwipeRow>
+  );
+
   return (
     <SwipeListView
       data={data}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <View>{renderItem(item)}</View>}
-      renderHiddenItem={renderActions}
-      leftOpenValue={OPEN_WIDTH}
-      rightOpenValue={-OPEN_WIDTH}
-      disableRightSwipe={!onFavorite}
-      recalculateHiddenLayout
+      renderItem={renderRow}
       closeOnRowBeginSwipe
       initialNumToRender={8}
       windowSize={7}

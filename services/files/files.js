@@ -1,7 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { TEMP_FOLDER, dataUriBytes, isDataUri, isUri } from './locations';
+import { PASSING_FOLDERS, dataUriBytes, isDataUri, isUri } from './locations';
 
-const rootOf = (path) => (path.split('/')[0] === TEMP_FOLDER ? Paths.cache : Paths.document);
+const rootOf = (path) =>
+  PASSING_FOLDERS.includes(path.split('/')[0]) ? Paths.cache : Paths.document;
 
 // A path is joined part by part, so that a name holding '#', '?' or '%' stays a name.
 const fileAt = (location) =>

@@ -19,7 +19,7 @@ const pathsUnder = async (folder) =>
   (await keys(sandbox)).filter((path) => path.startsWith(`${folder}/`));
 
 function forgetUrl(path) {
-  URL.revokeObjectURL(objectUrls.get(path));
+  URL.revokeObjectURL(objectUrls.get(path) ?? path);
   objectUrls.delete(path);
 }
 

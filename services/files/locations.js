@@ -8,6 +8,15 @@ export const MEDIA_FOLDER = 'media';
 /** Exports and other passing files, cleared at each start. */
 export const TEMP_FOLDER = 'temp';
 
+/** In the phone's cache: ours, and those where Expo's modules leave copies of what was picked. */
+export const PASSING_FOLDERS = [
+  TEMP_FOLDER,
+  'ImagePicker',
+  'DocumentPicker',
+  'Camera',
+  'ImageManipulator',
+];
+
 export const isUri = (location) => /^[a-z]+:/i.test(location);
 
 export const isDataUri = (location) => location.startsWith('data:');

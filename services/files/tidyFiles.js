@@ -1,6 +1,6 @@
 import { RECORDS_FOLDER } from '../storage/fileStorage';
 import * as files from './files';
-import { MEDIA_FOLDER, TEMP_FOLDER } from './locations';
+import { MEDIA_FOLDER, PASSING_FOLDERS } from './locations';
 
 const MEDIA_PATH = new RegExp(`${MEDIA_FOLDER}/[\\w-]+\\.\\w+`, 'g');
 
@@ -11,7 +11,7 @@ export const mediaMentionedIn = (text) => text.match(MEDIA_PATH) ?? [];
  * mentions, and if one can't be read nothing is deleted. Run it before any screen can add media.
  */
 export async function tidyFiles() {
-  await files.removeFolder(TEMP_FOLDER);
+  for (const folder of PASSING_FOLDERS) await files.removeFolder(folder);
   const unused = new Set((await files.list(MEDIA_FOLDER)).map((name) => `${MEDIA_FOLDER}/${name}`));
   for (const name of await files.list(RECORDS_FOLDER)) {
     if (unused.size === 0) return;

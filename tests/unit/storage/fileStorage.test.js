@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { createFileStorage } from '../../services/storage/fileStorage';
-import { createMemoryFiles } from '../support/memoryFiles';
+import { createFileStorage } from '../../../services/storage/fileStorage';
+import { createMemoryFiles } from '../../support/memoryFiles';
 
 const open = (files, onDamage = () => {}) => createFileStorage(files, { onDamage });
 
