@@ -1,7 +1,7 @@
 import { CHECK_MODULE_PIXELS, QUIET_ZONE } from '../../constants/codes';
-import { contrastOf } from '../colors/colors';
+import { WHITE, contrastOf } from '../colors/colors';
 import { invert, scaleOf, transformPoint } from '../scene/matrix';
-import { groupNode } from '../scene/nodes';
+import { groupNode, pathNode, rectPath } from '../scene/nodes';
 import { CODE_FORMATS } from './formats';
 
 // Decoding time grows with the pixels, so dense codes get fewer a module, and bars few rows.
@@ -12,6 +12,12 @@ const LINEAR_HEIGHT = 64;
 const SAMPLES_PER_SIDE = 24;
 const CLUTTER_CONTRAST = 2;
 const MAX_CLUTTER_SHARE = 0.1;
+
+/** Blanks out what runs over a scene's edges, as an export cuts it off. */
+function surroundOf({ width, height }) {
+  const d = rectPath(-width, -height, 3 * width, 3 * height) + rectPath(0, 0, width, height);
+  return pathNode(d, { fill: WHITE, fillRule: 'evenodd' });
+}
 
 /**
  * How to draw one of a scene's codes upright with its quiet zone, and with whatever covers it:
@@ -33,7 +39,10 @@ export function closeUpOf(scene, code, sceneScale = Infinity) {
     [region.y, region.y + region.height].map((y) => transformPoint(matrix, [x, y])),
   );
   return {
-    scene: { ...scene, nodes: [groupNode(scene.nodes, { matrix: invert(matrix) })] },
+    scene: {
+      ...scene,
+      nodes: [groupNode([...scene.nodes, surroundOf(scene)], { matrix: invert(matrix) })],
+    },
     region,
     width: Math.ceil(columns * pixels),
     height: CODE_FORMATS[format].isLinear ? LINEAR_HEIGHT : Math.ceil(rows * pixels),

@@ -1,14 +1,15 @@
 import { MIN_CONTRAST } from '../../constants/codes';
+import { MODULE_PIXELS } from '../../constants/export';
 import { contrastOf, isLighter } from '../colors/colors';
 import { canonicalCode } from '../scanning/canonicalCode';
 import { CODE_FORMATS } from './formats';
 import { styleProblems } from './styleRules';
 
-const FEW_PIXELS = 3;
+const TOO_SMALL = 'The code has too few pixels. Make it larger.';
 
 function likelyCause({ format, style }, { exportPixels, isWhole }, readings) {
   if (readings.length > 0) return `Scanners read this as “${readings[0].text}”.`;
-  if (exportPixels < FEW_PIXELS) return 'The code has too few pixels. Make it larger.';
+  if (exportPixels < MODULE_PIXELS.ample) return TOO_SMALL;
   if (!isWhole) return 'The code runs off the edge. Move it further in.';
   if (format === 'qr' && style.logoUri) {
     return 'The logo, or something on top, hides too much of the code.';
@@ -25,6 +26,7 @@ export function problemsOf(code, closeUp, measured, readings) {
   const hasRoom = closeUp.isWhole && isClear && (style.transparentBg || blendsIn);
   const problems = styleProblems(format, style, { behind: around, hasRoom });
 
+  if (closeUp.exportPixels < MODULE_PIXELS.least) problems.push(TOO_SMALL);
   if (closeUp.isMirrored) problems.push('The code is mirrored, which many scanners can’t read.');
   if (text.length < shortest) {
     problems.push(`Scanners ignore ${label} values under ${shortest} characters. Make it longer.`);
