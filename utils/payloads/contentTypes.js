@@ -12,7 +12,7 @@ import { wifi } from './types/wifi';
 const encrypted = {
   label: 'Encrypted',
   icon: 'lock-closed-outline',
-  tone: 'encrypted',
+  tone: 'purple',
   parse: (payload) => isSealed(payload) && { damaged: isDamaged(payload) },
   summary: () => 'Encrypted code',
   details: () => [],
@@ -28,7 +28,8 @@ const encrypted = {
  *   details(fields)        [{ label, value, isSecret? }]; an empty value is not shown
  *   actions(fields, platform, payload)
  *                          [{ label, icon }], each with `open` (a link, with any `warnings`),
- *                          `copy` (text) or `shareFile` ({ name, text } of a vCard)
+ *                          `copy` (text) or `card` ({ name, text } of a vCard to share)
+ *   conceal(payload)       optional: the raw text with its secret masked
  *
  * A type that can be created also has:
  *

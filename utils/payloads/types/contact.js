@@ -51,7 +51,7 @@ const summary = ({ name, org, phones, emails, url, address, title, note }) =>
 export const contact = {
   label: 'Contact',
   icon: 'person-outline',
-  tone: 'contact',
+  tone: 'pink',
   parse(text) {
     const card = parseVCard(text) ?? parseMecard(text);
     return card && summary(card) && card;
@@ -103,7 +103,7 @@ export const contact = {
       label: 'Contact card',
       icon: 'person-add-outline',
       // A scanned vCard goes as it is, with whatever it holds beyond the fields shown.
-      shareFile: { name: summary(card), text: parseVCard(payload) ? payload : writeVCard(card) },
+      card: { name: summary(card), text: parseVCard(payload) ? payload : writeVCard(card) },
     },
     ...actionEach(card.phones, 'Call', callAction),
     ...actionEach(card.emails, 'Email', (to, label) => emailAction({ to }, label)),

@@ -52,7 +52,7 @@ export const emailAction = (fields, label = 'Write email') => ({
 export const email = {
   label: 'Email',
   icon: 'mail-outline',
-  tone: 'email',
+  tone: 'accent',
   parse(text) {
     const message = parseMailto(text) ?? parseMatmsg(text) ?? parseSmtp(text);
     return Object.values(message ?? {}).some(Boolean) && message;

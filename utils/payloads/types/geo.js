@@ -41,7 +41,7 @@ const describePosition = (fields) =>
 export const geo = {
   label: 'Location',
   icon: 'location-outline',
-  tone: 'geo',
+  tone: 'danger',
   parse(text) {
     const [path, query] = splitOnce(text.trimEnd(), '?');
     const position = GEO_LINK.exec(path);

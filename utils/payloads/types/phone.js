@@ -23,7 +23,7 @@ export const callAction = (number, label = 'Call') => ({
 export const phone = {
   label: 'Phone',
   icon: 'call-outline',
-  tone: 'phone',
+  tone: 'success',
   parse(text) {
     const number = percentDecode(afterPrefix(text, /^tel:\/{0,2}/i) ?? '').trim();
     // "Tel: 555 0100, ask for Ada" is a note, and a second line makes it one too.

@@ -15,7 +15,7 @@ function readMessage(rest) {
 export const sms = {
   label: 'SMS',
   icon: 'chatbubble-outline',
-  tone: 'sms',
+  tone: 'warning',
   parse(text) {
     const rest = afterPrefix(text, /^(?:sms|mms)(?:to)?:\/{0,2}/i);
     if (!rest) return undefined;

@@ -5,7 +5,7 @@ import { openLinkAction } from './url';
 export const text = {
   label: 'Text',
   icon: 'document-text-outline',
-  tone: 'text',
+  tone: 'muted',
   parse: (payload) => ({ text: payload }),
   write: (fields) => fields.text,
   schema: z.object({ text: z.string().regex(/\S/, 'Enter some text') }),

@@ -17,7 +17,7 @@ export const openLinkAction = (url, label) => ({
 export const url = {
   label: 'URL',
   icon: 'globe-outline',
-  tone: 'url',
+  tone: 'indigo',
   parse(text) {
     const link = text.trimEnd().replace(/^URL(?:TO)?:\s*/i, '');
     const host = hostOf(link);

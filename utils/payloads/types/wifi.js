@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { utf8Bytes } from '../bytes';
-import { afterPrefix } from '../escapes';
+import { afterPrefix, splitUnescaped } from '../escapes';
 import { escapeValue, readTaggedFields, unescapeValue } from '../taggedFields';
 
 export const PASSWORD_MASK = '••••••••';
@@ -35,7 +35,7 @@ function passwordFault({ security, password }) {
 export const wifi = {
   label: 'Wi-Fi',
   icon: 'wifi-outline',
-  tone: 'wifi',
+  tone: 'teal',
   parse(text) {
     const fields = readTaggedFields(afterPrefix(text, /^WIFI:/i) ?? '');
     const ssid = unquote(fields.firstEscaped('S'));
@@ -83,6 +83,10 @@ export const wifi = {
     { label: 'Security', value: securityNamed(security)?.label ?? security },
     { label: 'Hidden', value: hidden ? 'Yes' : '' },
   ],
+  conceal: (payload) =>
+    splitUnescaped(payload, ';')
+      .map((field) => field.replace(/^(\s*(?:WIFI:\s*)?P\s*:)[^]+/i, `$1${PASSWORD_MASK}`))
+      .join(';'),
   actions: ({ ssid, password }) => [
     ...(password ? [{ label: 'Copy password', icon: 'key-outline', copy: password }] : []),
     { label: 'Copy network', icon: 'wifi-outline', copy: ssid },
