@@ -55,3 +55,5 @@ export function stampMatrix({ box: [left, bottom, right, top], rotate }, region,
   const [width, height] = turns % 2 === 0 ? sides : sides.reverse();
   return compose(fromView, fitScene(scene, regionIn({ width, height }, region)).matrix);
 }
+
+export const shareOf = (page, { x, y }) => ({ x: x / page.width, y: y / page.height });

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import IconButton from '../../../components/IconButton';
+import Inline from '../../../components/Inline';
+import Page from '../../../components/Page';
+import { useGoBack } from '../../../hooks/useGoBack';
+import { saveToFiles, shareFile } from '../../../stores/deliver';
+import { deleteRecord, renameRecord } from '../../../stores/namedRecords';
+import { pdfDocs } from '../../../stores/pdfDocs';
+import { docCaption, docFile } from '../../../utils/pdf/savedPdf';
+import { PDF_TOOLS } from '../tools';
+import Pager from './Pager';
+import PageStage from './PageStage';
+import ToolSection from './ToolSection';
+import { usePagePreview } from './usePagePreview';
+
+const PREVIEW_SHARE = 0.44;
+
+export default function PdfDetail({ doc }) {
+  const goBack = useGoBack();
+  const { height } = useWindowDimensions();
+  const [page, setPage] = useState(1);
+  const preview = usePagePreview(doc.fileUri, page);
+
+  function remove() {
+    goBack();
+    deleteRecord(pdfDocs, doc);
+  }
+
+  return (
+    <Page
+      title="Saved PDF"
+      actions={<IconButton icon="trash-outline" tone="danger" label="Delete" onPress={remove} />}
+      footer={
+        <>
+          <Button
+            grow
+            variant="tinted"
+            title="Save to files"
+            onPress={() => saveToFiles([docFile(doc)])}
+          />
+          <Button grow icon="share-outline" title="Share" onPress={() => shareFile(docFile(doc))} />
+        </>
+      }
+    >
+      <Inline>
+        <View style={styles.fill}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {doc.name}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {docCaption(doc)}
+          </AppText>
+        </View>
+        <IconButton
+          icon="create-outline"
+          variant="filled"
+          tone="accent"
+          label="Rename"
+          onPress={() => renameRecord(pdfDocs, doc)}
+        />
+      </Inline>
+      <View>
+        <View style={{ height: height * PREVIEW_SHARE }}>
+          <PageStage preview={preview} />
+        </View>
+        <Pager page={page} pageCount={doc.pageCount} onChange={setPage} />
+      </View>
+      <ToolSection
+        title="Use in"
+        tools={PDF_TOOLS.filter((tool) => tool.takesPdf)}
+        docId={doc.id}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
