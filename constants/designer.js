@@ -31,3 +31,6 @@ export const MAX_LAYER_SIDE = 4 * MAX_CANVAS_SIDE;
 export const ZOOM = { min: 0.5, max: 8, step: 1.5 };
 
 export const THUMBNAIL_SIDE = 360;
+
+/** On a phone each layer on screen is a bitmap: the longest side of one, and the area of them all. */
+export const PREVIEW_PIXELS = { side: 2048, total: 48e6 };

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '../constants/designer';
+import { OWN_CATEGORY } from '../constants/templates';
 import { readCanvas, removeCanvas, writeCanvas } from '../services/design/canvasFiles';
 import { saveThumbnail } from '../services/design/thumbnail';
 import { newId } from '../services/random';
@@ -56,7 +57,7 @@ export async function saveAsTemplate(name, designCanvas) {
     name,
     builtIn: false,
     animated,
-    category: 'mine',
+    category: OWN_CATEGORY.id,
     canvas,
     thumbUri,
   });

@@ -48,3 +48,10 @@ export function keepDraftSaved() {
     saveDraftQuietly();
   };
 }
+
+/** Saves the open design even if it has not been edited, as with a template that is right as it is. */
+export function saveNow() {
+  const { id, name, canvas } = useDesigner.getState();
+  unsaved.set(id, { id, name, canvas });
+  return saveDraft();
+}

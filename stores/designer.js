@@ -1,17 +1,31 @@
 import { create } from 'zustand';
 import { UNDO_DEPTH } from '../constants/designer';
 import { findLayer } from '../utils/canvas/edits';
+import { WHOLE_CANVAS } from '../utils/canvas/viewport';
 
-const CLOSED = { id: null, name: '', canvas: null, selectedId: null, past: [], future: [] };
+const CLOSED = {
+  id: null,
+  name: '',
+  canvas: null,
+  selectedId: null,
+  toolId: null,
+  past: [],
+  future: [],
+};
 
 /** The open design. `past` and `future` hold `{ canvas, selectedId }`, the nearest last. */
 export const useDesigner = create(() => CLOSED);
 
 /**
  * What changes many times a second, apart from the design so that little has to listen: the
- * `gesture` in progress (see `beginGesture`), and the animation's frame.
+ * `gesture` in progress on a layer (see `beginGesture`), the camera, and the animation's frame.
  */
-export const useLiveCanvas = create(() => ({ gesture: null, frame: 0, isPlaying: false }));
+export const useLiveCanvas = create(() => ({
+  gesture: null,
+  camera: WHOLE_CANVAS,
+  frame: 0,
+  isPlaying: false,
+}));
 
 export const selectedLayerOf = ({ canvas, selectedId }) =>
   selectedId ? findLayer(canvas, selectedId) : undefined;
@@ -34,6 +48,11 @@ export function selectLayer(selectedId) {
   endStep();
   useDesigner.setState({ selectedId });
 }
+
+/** Opens a tool's panel or sheet, or with null closes it. */
+export const openTool = (toolId) => useDesigner.setState({ toolId });
+
+export const closeTool = () => openTool(null);
 
 export const renameDesign = (name) => useDesigner.setState({ name });
 

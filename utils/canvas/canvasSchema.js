@@ -10,7 +10,7 @@ import { gradient, hexColor, id } from '../records/fields';
 import { LAYER_TYPES } from './layerTypes';
 import { MOTIONS } from './motions';
 
-const motionSchema = z.object({
+export const motionSchema = z.object({
   type: z.enum(Object.keys(MOTIONS)),
   // Whole cycles in one loop of the design, so that the loop closes.
   cycles: z.number().int().min(1).max(4).default(1),

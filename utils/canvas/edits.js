@@ -8,7 +8,8 @@ import { moved, scaled } from './transforms';
 
 export const findLayer = (canvas, id) => canvas.layers.find((layer) => layer.id === id);
 
-const withLayers = (canvas, layers) => ({
+/** `layers` run from back to front. */
+export const withLayers = (canvas, layers) => ({
   ...canvas,
   layers: layers.map((layer, z) => (layer.z === z ? layer : { ...layer, z })),
 });

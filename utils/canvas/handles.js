@@ -38,7 +38,6 @@ function knobPoint(frame, stage) {
 
 /** `{ name, kind, direction, point }` for each handle. Only layers that stretch have side handles. */
 export function handlesOf(layer, view, stage) {
-  if (layer.locked) return [];
   const frame = frameOf(layer, view);
   const place = (kind, [name, direction]) => {
     const point = fromBox(frame, [(direction[0] * frame.w) / 2, (direction[1] * frame.h) / 2]);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { SAMPLE_LINK } from '../../constants/designer';
 import { styleSchema } from '../records/codeItem';
 import { gradient, hexColor } from '../records/fields';
+import { WHOLE_PHOTO } from './photoCrop';
 import { SHAPES } from './shapes';
 
 // Lengths in props are canvas pixels unless a comment says otherwise.
@@ -34,9 +35,7 @@ const imageProps = z.object({
   // 'fit' shows the whole crop inside the box; 'fill' covers the box and trims the rest.
   fit: z.enum(['fit', 'fill']).default('fill'),
   // The part of the photo in use, in shares of its sides.
-  crop: z
-    .object({ x: share, y: share, width: share, height: share })
-    .default({ x: 0, y: 0, width: 1, height: 1 }),
+  crop: z.object({ x: share, y: share, width: share, height: share }).default(WHOLE_PHOTO),
   ...flips,
 });
 

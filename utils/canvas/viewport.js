@@ -1,4 +1,4 @@
-import { ZOOM } from '../../constants/designer';
+import { PREVIEW_PIXELS, ZOOM } from '../../constants/designer';
 import { clamp, minus, plus, times } from './geometry';
 
 // A camera is { zoom, pan }: zoom 1 shows the whole canvas, and pan is the canvas centre's offset
@@ -8,7 +8,7 @@ export const WHOLE_CANVAS = { zoom: 1, pan: [0, 0] };
 
 const MARGIN = 20;
 
-export const fitScale = (canvas, stage) =>
+const fitScale = (canvas, stage) =>
   Math.max(
     0.005,
     Math.min(
@@ -47,4 +47,14 @@ export function movedCamera(camera, canvas, stage, { factor = 1, from, to = from
   const middle = [stage.width / 2, stage.height / 2];
   const reach = times(minus(plus(middle, camera.pan), from ?? middle), zoom / camera.zoom);
   return held({ zoom, pan: minus(plus(to ?? middle, reach), middle) }, canvas, stage);
+}
+
+/**
+ * The points per canvas pixel at which layers are drawn, before the view scales them. It moves in
+ * octaves, so that zooming seldom redraws them, and drops when their bitmaps would be too large.
+ */
+export function drawingScale({ layers }, viewScale, pixelRatio) {
+  const area = layers.reduce((sum, { w, h }) => sum + w * h, 1);
+  const affordable = Math.sqrt(PREVIEW_PIXELS.total / area) / pixelRatio;
+  return 2 ** Math.min(Math.ceil(Math.log2(viewScale * 0.9)), Math.floor(Math.log2(affordable)));
 }

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import Row from '../../../components/Row';
+import Sheet from '../../../components/Sheet';
+import { editCanvas, useDesigner } from '../../../stores/designer';
+import { setCanvasFields } from '../../../stores/layerActions';
+import { withSize } from '../../../utils/canvas/edits';
+import CustomSizeForm from '../CustomSizeForm';
+import SizePresets from '../SizePresets';
+import PaintFields from './PaintFields';
+
+export default function CanvasPanel() {
+  const canvas = useDesigner((design) => design.canvas);
+  const [isResizing, setResizing] = useState(false);
+
+  function resize(size) {
+    editCanvas((now) => withSize(now, size));
+    setResizing(false);
+  }
+
+  return (
+    <>
+      <PaintFields
+        label="Background"
+        clearLabel="Transparent"
+        color={canvas.background}
+        gradient={canvas.gradient}
+        isClear={canvas.transparent}
+        onColor={(background) => setCanvasFields({ background })}
+        onGradient={(gradient) => setCanvasFields({ gradient })}
+        onClear={(transparent) => setCanvasFields({ transparent })}
+      />
+      <Row
+        title="Size"
+        value={`${canvas.width} × ${canvas.height}`}
+        onPress={() => setResizing(true)}
+      />
+      <Sheet
+        visible={isResizing}
+        title="Canvas size"
+        subtitle="The layers are scaled to fit."
+        onClose={() => setResizing(false)}
+      >
+        <SizePresets current={canvas} onChoose={resize} />
+        <CustomSizeForm initial={canvas} action="Resize" onSubmit={resize} />
+      </Sheet>
+    </>
+  );
+}

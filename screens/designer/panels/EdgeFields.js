@@ -1,0 +1,26 @@
+import ColorField from '../../../components/ColorField';
+import SliderField from '../../../components/SliderField';
+
+/** A text's outline or a shape's border: `{ color, width }`, where a width of 0 is none. */
+export default function EdgeFields({ label, value, firstColor, format, onChange, ...range }) {
+  const edge = value ?? { color: firstColor, width: 0 };
+  return (
+    <>
+      <SliderField
+        label={label}
+        value={edge.width}
+        min={0}
+        format={(width) => (width > 0 ? format(width) : 'None')}
+        onChange={(width) => onChange({ ...edge, width })}
+        {...range}
+      />
+      {edge.width > 0 ? (
+        <ColorField
+          label={`${label} colour`}
+          value={edge.color}
+          onChange={(color) => onChange({ ...edge, color })}
+        />
+      ) : null}
+    </>
+  );
+}

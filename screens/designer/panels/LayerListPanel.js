@@ -1,0 +1,110 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText';
+import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
+import ReorderList from '../../../components/ReorderList';
+import SceneView from '../../../components/SceneView';
+import Tappable from '../../../components/Tappable';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../constants/layout';
+import { useTheme } from '../../../contexts/theme';
+import { editCanvas, selectLayer, useDesigner } from '../../../stores/designer';
+import { setFields } from '../../../stores/layerActions';
+import { withLayers } from '../../../utils/canvas/edits';
+import { layerName } from '../../../utils/canvas/layerName';
+import { useLayerDrawing } from '../useLayerDrawing';
+
+const THUMBNAIL = 38;
+// Mid grey, on which both white and black layers show.
+const BACKDROP = '#B4B4BA';
+
+function Thumbnail({ layer, borderColor }) {
+  const drawing = useLayerDrawing(layer);
+  const scene = drawing && { width: drawing.w, height: drawing.h, nodes: drawing.nodes };
+  return (
+    <View style={[styles.thumbnail, { borderColor }]}>
+      {scene ? <SceneView scene={scene} width={THUMBNAIL - 8} height={THUMBNAIL - 8} /> : null}
+    </View>
+  );
+}
+
+const LayerRow = memo(function LayerRow({ layer, isSelected }) {
+  const { colors } = useTheme();
+  const { id, locked, hidden } = layer;
+  const name = layerName(layer);
+  const toggle = { size: 20, tone: 'muted', repeatable: true };
+  return (
+    <View style={styles.row}>
+      <Tappable
+        role="radio"
+        aria-checked={isSelected}
+        label={name}
+        onPress={() => selectLayer(id)}
+        style={styles.main}
+      >
+        <Thumbnail layer={layer} borderColor={isSelected ? colors.accent : BACKDROP} />
+        <AppText
+          variant="label"
+          tone={isSelected ? 'accent' : hidden ? 'muted' : 'text'}
+          numberOfLines={2}
+          style={styles.name}
+        >
+          {name}
+        </AppText>
+      </Tappable>
+      <IconButton
+        {...toggle}
+        icon={hidden ? 'eye-off' : 'eye-outline'}
+        label={`${hidden ? 'Show' : 'Hide'} ${name}`}
+        active={hidden}
+        onPress={() => setFields(id, { hidden: !hidden })}
+      />
+      <IconButton
+        {...toggle}
+        icon={locked ? 'lock-closed' : 'lock-open-outline'}
+        label={`${locked ? 'Unlock' : 'Lock'} ${name}`}
+        active={locked}
+        onPress={() => setFields(id, { locked: !locked })}
+      />
+    </View>
+  );
+});
+
+const reversed = (layers) => layers.slice().reverse();
+
+/** The layers from front to back. */
+export default function LayerListPanel({ layer: selected }) {
+  const layers = useDesigner(({ canvas }) => canvas.layers);
+  return (
+    <ReorderList
+      data={reversed(layers)}
+      onChange={(list) => editCanvas((canvas) => withLayers(canvas, reversed(list)))}
+      labelOf={layerName}
+      renderItem={(layer) => <LayerRow layer={layer} isSelected={layer.id === selected?.id} />}
+      empty={
+        <Notice message="No layers yet. Add text, a sticker, a code, a photo or a shape below." />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+  },
+  name: { flex: 1 },
+  thumbnail: {
+    width: THUMBNAIL,
+    height: THUMBNAIL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderRadius: RADIUS.chip,
+    backgroundColor: BACKDROP,
+  },
+});

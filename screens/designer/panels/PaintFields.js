@@ -1,0 +1,26 @@
+import ColorField from '../../../components/ColorField';
+import GradientField from '../../../components/GradientField';
+import SwitchRow from '../../../components/SwitchRow';
+
+/** A colour, a gradient or nothing: a shape's fill, or the canvas's background. */
+export default function PaintFields({
+  label,
+  color,
+  gradient,
+  isClear,
+  clearLabel,
+  onColor,
+  onGradient,
+  onClear,
+}) {
+  return (
+    <>
+      {isClear ? null : (
+        <GradientField value={gradient ?? null} onChange={onGradient}>
+          <ColorField label={label} value={color} onChange={onColor} />
+        </GradientField>
+      )}
+      <SwitchRow title={clearLabel} value={isClear} onChange={onClear} />
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { layersNearCodes } from '../../utils/canvas/nearCodes';
+import { checkpoint } from '../../utils/tasks';
+import { checkScene } from '../scanCheck/scanCheck';
+import { canvasScene } from './canvasScene';
+
+/**
+ * The scan check of a whole design, at every frame in which something moves near a code. Resolves
+ * to `{ scans, problems }`.
+ */
+export async function checkDesign(canvas, task) {
+  for (let frame = 0; frame < canvas.frames; frame += 1) {
+    const layers = layersNearCodes(canvas, frame);
+    if (frame > 0 && !layers.some((layer) => layer.motion)) continue;
+    await checkpoint(task);
+    const { scans, problems } = await checkScene(await canvasScene({ ...canvas, layers }, frame));
+    const when = frame > 0 ? `In frame ${frame + 1}: ` : '';
+    if (!scans) return { scans, problems: problems.map((problem) => when + problem) };
+  }
+  return { scans: true, problems: [] };
+}
