@@ -24,8 +24,8 @@ export function indexStickers({ categories, stickers: entries }) {
 }
 
 /** Lower is better: the very name, whole words in the name, whole tags, then beginnings. */
-function rankOf({ nameWords, words }, phrase, terms) {
-  if (nameWords === phrase) return 0;
+function rankOf({ nameWords, words }, names, terms) {
+  if (names.includes(nameWords)) return 0;
   if (terms.every((term) => nameWords.includes(`${term} `))) return 1;
   if (terms.every((term) => words.includes(`${term} `))) return 2;
   return terms.every((term) => nameWords.includes(term)) ? 3 : 4;
@@ -40,10 +40,11 @@ export function searchStickers({ stickers }, query) {
     .split(' ')
     .map((word) => word.replace(/(..[^s])s$/, '$1'));
   const terms = stems.map((stem) => ` ${stem}`);
+  const names = [phrase, `${terms.join('')} `];
   const ranks = [[], [], [], [], []];
   for (const sticker of stickers) {
     if (terms.every((term) => sticker.words.includes(term))) {
-      ranks[rankOf(sticker, phrase, terms)].push(sticker);
+      ranks[rankOf(sticker, names, terms)].push(sticker);
     }
   }
   return ranks.flat();
