@@ -1,2 +1,11 @@
 /** A larger picture is scaled down to this many pixels before it is read. */
 export const MAX_RECOGNITION_PIXELS = 16_000_000;
+
+/** A word read with less confidence than this is marked for checking. */
+export const DOUBTFUL_BELOW = 0.6;
+
+/** Text Result offers at most this many links, addresses and numbers. */
+export const MAX_LINKS = 50;
+
+/** Boxes lie on the user's picture, so they do not change with the theme. */
+export const BOX_COLORS = { line: '#0A84FF', doubt: '#FF9500' };

@@ -18,7 +18,7 @@ function fingerprint() {
   return hash.digest('hex');
 }
 
-/** The three models of text recognition, and the runtime that browsers run them on. */
+/** The models of text recognition, and the runtime that browsers run them on. */
 module.exports = ({ bundled, served }) => {
   const runtimeFolder = dirname(require.resolve('onnxruntime-web'));
   RUNTIME_FILES.forEach((file) => fs.copyFileSync(join(runtimeFolder, file), join(served, file)));
@@ -30,6 +30,7 @@ module.exports = ({ bundled, served }) => {
   const makers = {
     ...require('../textModels/paddleModels'),
     ...require('../textModels/latinReader'),
+    ...require('../textModels/rowProfiler'),
   };
   const alphabets = {};
   for (const [name, make] of Object.entries(makers)) {

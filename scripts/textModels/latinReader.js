@@ -1,9 +1,10 @@
 const { join } = require('node:path');
-const { blank, dict } = require('../../assets/models/Latin.json');
+const latin = require('../../assets/models/Latin.json');
 const { PIXELS, planesOf, readerOutputs } = require('./ends');
 const { Graph, TYPES } = require('./graph');
 
-const PAPER_WINDOW = 25;
+// The paper's tone is the lightest within this many columns; ink fainter than the grain is paper.
+const REACH = 12;
 const PAPER_GRAIN = 0.15;
 
 // Look-alikes of common signs, which nobody wants in copied text.
@@ -13,7 +14,7 @@ const PLAIN_FORMS = { ʼ: '’', ʻ: '‘', '⁄': '/', '‚': ',' };
 function inkOf(graph) {
   const op = graph.op.bind(graph);
   const gray = planesOf(graph, [{ weights: [0.3, 0.59, 0.11], bias: 0 }]);
-  const across = { kernel_shape: [1, PAPER_WINDOW], pads: [0, 12, 0, 12] };
+  const across = { kernel_shape: [1, 2 * REACH + 1], pads: [0, REACH, 0, REACH] };
 
   // Ink is the rarer tone, so it skews the distribution its own way.
   const offset = op('Sub', [
@@ -37,18 +38,20 @@ function inkOf(graph) {
   return op('HardSigmoid', [op('Div', [depth, fullInk])], { alpha, beta: 1 - alpha });
 }
 
-/** The quick reader, which knows accents and currency signs. */
+/** The rows that hold the line's own letters, clear of its neighbours and of underlining. */
+const middleRows = (graph, plane) =>
+  graph.op('Slice', [plane, graph.integers([12]), graph.integers([35]), graph.integers([2])]);
+
+/** The quick reader, which knows accents and currency signs. It also gives each column's `ink`. */
 function latinReader() {
   const graph = Graph.read(join(__dirname, '../../assets/models/Latin.onnx'));
   const ink = inkOf(graph);
   graph.redirect('x', graph.op('Add', [graph.op('Mul', [ink, -2]), 1]));
-  const classes = dict.map((entry, index) =>
-    index === blank ? '' : (PLAIN_FORMS[entry] ?? (entry || undefined)),
-  );
+  const classes = latin.classes.map((entry) => PLAIN_FORMS[entry] ?? entry);
   const alphabet = [...new Set(['', ' ', ...classes.filter(Boolean)])];
   const outputs = {
     ...readerOutputs(graph, classes, alphabet),
-    ink: [graph.op('ReduceMax', [ink], { axes: [2] }), TYPES.FLOAT],
+    ink: [graph.op('ReduceMax', [middleRows(graph, ink)], { axes: [2] }), TYPES.FLOAT],
   };
   return { bytes: graph.save(PIXELS, outputs), alphabet };
 }

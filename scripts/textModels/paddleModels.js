@@ -36,7 +36,7 @@ function robustReader() {
     CHINESE_FORMS[key] ??
     (/[À-ǿ！-￥]/.test(key) ? key.normalize('NFKD')[0] : key);
   const classes = ['', ...keys.map(plainForm), ' '];
-  const signs = classes.filter((entry) => /^[!-~£¥§®°±×÷·»—•…™]$/.test(entry));
+  const signs = classes.filter((entry) => /^[!-~§®°±×÷·»—•…™]$/.test(entry));
   const alphabet = ['', ' ', ...new Set(signs)];
   return { bytes: graph.save(PIXELS, readerOutputs(graph, classes, alphabet)), alphabet };
 }

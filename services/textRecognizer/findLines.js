@@ -4,12 +4,11 @@ import { quantile } from '../../utils/text/statistics';
 import { detectLines } from './detectLines';
 import { legibilityOf } from './readLine';
 
-const T = globalThis.T ?? {};
-const FIRST_LOOK_PIXELS = T.px ?? 1_200_000;
+const FIRST_LOOK_PIXELS = 1_200_000;
 const CLOSE_LOOK_PIXELS = 8_000_000;
-const MAX_ENLARGEMENT = T.enl ?? 1.5;
+const MAX_ENLARGEMENT = 1.5;
 // Heights of a line's box, in the detector's pixels.
-const SMALL_LINE = T.small ?? 12;
+const SMALL_LINE = 12;
 const COMFORTABLE_LINE = 20;
 const MAX_SLANT = (8 * Math.PI) / 180;
 const SAMPLE_LINES = 4;
@@ -45,12 +44,6 @@ export async function findLines(page) {
 
   const angle = await directionOf(page, boxes);
   const lineHeight = quantile(boxes.map(lengthwise), 0.25, heightOf, widthOf);
-  T.log?.(
-    angle.toFixed(3),
-    (lineHeight * firstScale).toFixed(1),
-    firstScale.toFixed(2),
-    boxes.length,
-  );
   const isSmall = lineHeight * firstScale < SMALL_LINE && firstScale < MAX_ENLARGEMENT;
   if (Math.abs(angle) <= MAX_SLANT && !isSmall) return { boxes, angle };
 

@@ -18,7 +18,8 @@ export const loadModels = once(async () => {
   const { alphabets } = require('../../generated/textModels.json');
   return {
     detect: await openModel(require('../../generated/detector.onnx')),
-    latin: {
+    profile: await openModel(require('../../generated/rowProfiler.onnx')),
+    quick: {
       run: await openModel(require('../../generated/latinReader.onnx')),
       alphabet: alphabetOf(alphabets.latinReader),
     },

@@ -3,6 +3,7 @@ import { loadImage, paintImage, readPixels, withImage } from '../pixels/pixels';
 
 // Both dark and light text on a transparent picture show against it.
 const BACKDROP = '#999999';
+const CUBIC = 0;
 
 /**
  * Decodes a picture once, since Skia would decode a large one again for every crop.
@@ -27,10 +28,14 @@ export function cropPixels(image, box, width, height) {
   const across = [(right[0] - x) / width, (right[1] - y) / width];
   const down = [(below[0] - x) / height, (below[1] - y) / height];
   const area = across[0] * down[1] - across[1] * down[0];
+  const shrink = Math.min(Math.hypot(...across), Math.hypot(...down));
   const crop = paintImage(width, height, (canvas, { Skia, FilterMode, MipmapMode, TileMode }) => {
     const { Clamp } = TileMode;
-    const mipmaps = area > 4 ? MipmapMode.Nearest : MipmapMode.None;
-    const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps);
+    const mipmaps = shrink > 2 ? MipmapMode.Nearest : MipmapMode.None;
+    const shader =
+      CUBIC && shrink < 0.6
+        ? image.makeShaderCubic(Clamp, Clamp, 0, 0.75)
+        : image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps);
     const paint = Skia.Paint();
     paint.setShader(shader);
     canvas.concat([

@@ -1,47 +1,68 @@
 import { heightOf, partOf, widthOf } from '../../utils/text/boxes';
 import { fuseReadings } from '../../utils/text/fuseReadings';
+import { inkedPart } from '../../utils/text/ink';
 import { readingOf } from '../../utils/text/reading';
 import { mean } from '../../utils/text/statistics';
-import { wordsOf } from '../../utils/text/words';
+import { stretchesOf } from '../../utils/text/stretches';
+import { placeWords } from '../../utils/text/words';
+import { frameLine } from './frameLine';
 import { cropPixels } from './pagePixels';
 
-const T = globalThis.T ?? {};
+// Both readers take strips this high. A width in whole multiples of it ÷ 2 suits the steps of both.
 const HEIGHT = 48;
+const GRID = HEIGHT / 2;
+const QUICK_TRIM = 0;
+const QUICK_STRETCH = 1;
+const ROBUST_TRIM = 0;
+// The robust reader is given about this many pixels for each character, however wide the type.
+const PIXELS_PER_GLYPH = 21;
+const MIN_STRETCH = 1;
+const MAX_STRETCH = 1.6;
+const CONTEXT = 0.25;
+const SAMPLE_LENGTH = 12;
 
-// Places along a line are counted in line heights from its start.
-async function readStretch(image, reader, box, start, end, { stretch = 1, trim = 0, grid }) {
-  const length = widthOf(box) / heightOf(box);
-  const width = Math.max(2, Math.round(((end - start) * HEIGHT * stretch) / grid)) * grid;
-  const part = partOf(box, start / length, end / length, trim, 1 - trim);
-  const outputs = await reader.run(await cropPixels(image, part, Math.max(width, 24), HEIGHT));
-  return { ...readingOf(outputs, reader.alphabet, start, end), ink: outputs.ink };
+const lengthOf = (box) => widthOf(box) / heightOf(box);
+
+async function read(image, reader, box, { start, end, stretch = 1, trim = 0 }) {
+  const width = Math.max(1, Math.round(((end - start) * HEIGHT * stretch) / GRID)) * GRID;
+  const strip = partOf(box, start / lengthOf(box), end / lengthOf(box), trim, 1 - trim);
+  const outputs = await reader.run(await cropPixels(image, strip, width, HEIGHT));
+  return readingOf(outputs, reader.alphabet, start, end);
 }
 
+/** From 0 to 1, how much the start of a line looks like text the right way up. */
 export async function legibilityOf({ image, models }, box) {
-  const length = Math.min(12, widthOf(box) / heightOf(box));
-  const { glyphs } = await readStretch(image, models.latin, box, 0, length, { grid: 3 });
+  const end = Math.min(SAMPLE_LENGTH, lengthOf(box));
+  const { glyphs } = await read(image, models.quick, box, { start: 0, end });
   return mean(glyphs.map((glyph) => glyph.probability));
 }
 
-export async function readLine({ image, models }, box) {
-  const length = widthOf(box) / heightOf(box);
-  const latin = await readStretch(image, models.latin, box, 0, length, {
-    grid: 3,
-    trim: T.lt ?? 0,
-    stretch: T.ls ?? 1,
+async function readAgain({ image, models }, box, quick, doubtful) {
+  const inked = inkedPart(quick, doubtful.start, doubtful.end);
+  const wanted = (PIXELS_PER_GLYPH * doubtful.glyphs.length) / (HEIGHT * (inked.end - inked.start));
+  const robust = await read(image, models.robust, box, {
+    start: Math.max(0, doubtful.start - CONTEXT),
+    end: Math.min(quick.end, doubtful.end + CONTEXT),
+    stretch: Math.max(MIN_STRETCH, Math.min(MAX_STRETCH, wanted)),
+    trim: ROBUST_TRIM,
   });
-  const robust = await readStretch(image, models.robust, box, 0, length, {
-    grid: 8,
-    trim: T.rt ?? 0,
-    stretch: T.rs ?? 1,
+  return fuseReadings(doubtful, quick, robust);
+}
+
+/** `{ box, confidence, words }` for the text in a box, each word a list of glyphs with its box. */
+export async function readLine(page, detected) {
+  const box = await frameLine(page, detected);
+  const quick = await read(page.image, page.models.quick, box, {
+    start: 0,
+    end: lengthOf(box),
+    trim: QUICK_TRIM,
+    stretch: QUICK_STRETCH,
   });
-  T.lines?.push({ latin, robust, box });
-  const fused = fuseReadings(latin, robust);
-  const words = wordsOf(fused, latin, robust).map(({ text, start, end, confidence }) => ({
-    text,
-    box: partOf(box, Math.max(0, start / length), Math.min(1, end / length)),
-    confidence,
-  }));
-  const confidence = mean(fused.glyphs.map((glyph) => glyph.probability));
-  return { text: words.map((word) => word.text).join(' '), box, confidence, words };
+  const found = [];
+  for (const stretch of stretchesOf(quick)) {
+    found.push(...(stretch.isSure ? [stretch.glyphs] : await readAgain(page, box, quick, stretch)));
+  }
+  const words = placeWords(found, quick, box);
+  const confidence = mean(words.flatMap((word) => word.glyphs.map((glyph) => glyph.confidence)));
+  return { box, confidence, words };
 }

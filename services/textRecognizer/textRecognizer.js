@@ -1,12 +1,30 @@
 import { checkpoint } from '../../utils/tasks';
+import { angleOf, heightOf, turned, widthOf } from '../../utils/text/boxes';
 import { arrangeBlocks } from '../../utils/text/readingOrder';
+import { spellLines } from '../../utils/text/spelling';
 import { findLines } from './findLines';
 import { loadModels } from './models';
 import { openPage } from './pagePixels';
 import { readLine } from './readLine';
 
 const FINDING_SHARE = 0.25;
-const MIN_CONFIDENCE = 0.5;
+const MIN_CONFIDENCE = 0.6;
+// Specks, rules and logos are read as a character or two.
+const MIN_LONE_CONFIDENCE = 0.85;
+const SIDEWAYS_ASPECT = 2.2;
+
+function isText({ words, confidence }) {
+  const isLone = words.flatMap((word) => word.glyphs).length <= 2;
+  return confidence >= (isLone ? MIN_LONE_CONFIDENCE : MIN_CONFIDENCE);
+}
+
+/** A line that runs across the page's own direction may read either way. */
+async function readBox(page, found, pageAngle) {
+  const box = heightOf(found) > SIDEWAYS_ASPECT * widthOf(found) ? turned(found, 1) : found;
+  if (Math.cos(angleOf(box) - pageAngle) > Math.SQRT1_2) return readLine(page, box);
+  const [one, other] = [await readLine(page, box), await readLine(page, turned(box, 2))];
+  return one.confidence >= other.confidence ? one : other;
+}
 
 const scaledBy = (factor, line) => {
   const scaled = (item) => ({ ...item, box: item.box.map(([x, y]) => [x * factor, y * factor]) });
@@ -29,10 +47,10 @@ export async function recognize(location, task) {
     for (const [index, box] of boxes.entries()) {
       const share = FINDING_SHARE + ((1 - FINDING_SHARE) * index) / boxes.length;
       await checkpoint(task, share, `Line ${index + 1} of ${boxes.length}`);
-      const line = await readLine(page, box);
-      if (line.confidence >= MIN_CONFIDENCE) lines.push(scaledBy(1 / scale, line));
+      const line = await readBox(page, box, angle);
+      if (isText(line)) lines.push(scaledBy(1 / scale, line));
     }
-    return arrangeBlocks(lines, angle);
+    return arrangeBlocks(spellLines(lines), angle);
   } finally {
     image.dispose();
   }

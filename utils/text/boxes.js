@@ -47,3 +47,10 @@ export function boxOf({ left, top, right, bottom }, angle = 0) {
 }
 
 export const boxAround = (points, angle) => boxOf(rectAround(points, angle), angle);
+
+/** How far a point lies outside a box. */
+export function distanceToBox(point, box) {
+  const { left, top, right, bottom } = rectAround(box, angleOf(box));
+  const { left: x, top: y } = rectAround([point], angleOf(box));
+  return Math.hypot(Math.max(left - x, 0, x - right), Math.max(top - y, 0, y - bottom));
+}

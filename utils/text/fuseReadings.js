@@ -1,17 +1,22 @@
-import { likelihoodOf, plainForm } from './reading';
-import { mean } from './statistics';
+import { likelihoodOf, plainForm, spaceBetween } from './reading';
+import { logit, mean, sum } from './statistics';
 
-const T = globalThis.T ?? {};
+// The quick reader's say beside the robust one's, at its most confident.
+const QUICK_WEIGHT = 0.6;
+const WEIGHT_POWER = 4;
+const SAME_PLACE = 0.6;
+const LEAST_LIKELIHOOD = 1e-9;
+// The robust reader learnt mostly from Chinese, and so leaves out spaces.
+const SPACE_BIAS = 2;
+const SPACE_WEIGHT = 1;
+const TIGHT_PUNCTUATION_BIAS = 3;
 
-/** Index pairs of the longest run of characters that both readings share, near the same places. */
+/** Index pairs of the longest sequence of characters that two readings have in the same places. */
 function sharedGlyphs(first, second) {
   const isMatch = (i, j) =>
-    Math.abs(first[i].x - second[j].x) < (T.near ?? 0.6) &&
+    Math.abs(first[i].x - second[j].x) < SAME_PLACE &&
     plainForm(first[i].char) === plainForm(second[j].char);
-  const lengths = Array.from(
-    { length: first.length + 1 },
-    () => new Uint16Array(second.length + 1),
-  );
+  const lengths = [...first, 0].map(() => new Uint16Array(second.length + 1));
   for (let i = first.length - 1; i >= 0; i -= 1) {
     for (let j = second.length - 1; j >= 0; j -= 1) {
       lengths[i][j] = isMatch(i, j)
@@ -28,41 +33,59 @@ function sharedGlyphs(first, second) {
   return pairs;
 }
 
-export function fuseReadings(latin, robust) {
-  const readings = [latin, robust];
-  const pairs = sharedGlyphs(latin.glyphs, robust.glyphs);
-  const agreement = pairs.length / Math.max(1, robust.glyphs.length, latin.glyphs.length);
-  const weights = [(T.wl ?? 0.5) * agreement ** (T.pw ?? 2), 1];
+/** Where the readers differ between two shared glyphs, the version that suits both of them best. */
+function settle(voices, before, after, { start, end }) {
+  const versions = voices.map(({ glyphs }, k) => glyphs.slice(before[k] + 1, after[k]));
+  if (versions.every((version) => version.length === 0)) return [];
+  const scoreOf = (version) =>
+    sum(
+      voices.map(({ reading, glyphs, weight }, k) => {
+        const [left, right] = [glyphs[before[k]], glyphs[after[k]]];
+        const chars = [left, ...version, right].filter(Boolean).map((glyph) => glyph.char);
+        const likelihood = likelihoodOf(reading, chars, left?.x ?? start, right?.x ?? end);
+        return weight * Math.log(likelihood + LEAST_LIKELIHOOD);
+      }),
+    );
+  const lead = scoreOf(versions[0]) - scoreOf(versions[1]);
+  const share = 1 / (1 + Math.exp(-Math.abs(lead)));
+  return versions[lead > 0 ? 0 : 1].map((glyph) => ({
+    ...glyph,
+    places: [glyph.x, glyph.x],
+    confidence: glyph.probability * share,
+  }));
+}
+
+function isSpaceBetween(voices, left, right) {
+  const [quick, robust] = voices.map(
+    ({ reading, weight }, k) =>
+      weight * logit(spaceBetween(reading, left.places[k], right.places[k])),
+  );
+  const isTight = /[.,;!?)”]/.test(right.char) || /[(“]/.test(left.char);
+  return SPACE_WEIGHT * quick + robust + SPACE_BIAS > (isTight ? TIGHT_PUNCTUATION_BIAS : 0);
+}
+
+/** The words, as lists of glyphs, that the two readers make of one stretch together. */
+export function fuseReadings(stretch, quick, robust) {
+  const trust = mean(stretch.glyphs.map((glyph) => glyph.probability)) ** WEIGHT_POWER;
+  const inStretch = robust.glyphs.filter(({ x }) => x >= stretch.start && x <= stretch.end);
+  const voices = [
+    { reading: quick, glyphs: stretch.glyphs, weight: QUICK_WEIGHT * trust },
+    { reading: robust, glyphs: inStretch, weight: 1 },
+  ];
   const glyphs = [];
   let before = [-1, -1];
-  for (const after of [...pairs, readings.map((reading) => reading.glyphs.length)]) {
-    const options = readings.map((reading, k) => reading.glyphs.slice(before[k] + 1, after[k]));
-    if (options.some((option) => option.length > 0)) {
-      const scores = options.map((option) =>
-        readings.reduce((total, reading, k) => {
-          const [left, right] = [reading.glyphs[before[k]], reading.glyphs[after[k]]];
-          const chars = [left, ...option, right].filter(Boolean).map((glyph) => glyph.char);
-          const p = likelihoodOf(reading, chars, left?.x ?? reading.start, right?.x ?? reading.end);
-          return total + weights[k] * Math.log(p + (T.floor ?? 1e-9));
-        }, 0),
-      );
-      const winner = scores[0] > scores[1] ? 0 : 1;
-      const share = 1 / (1 + Math.exp(-Math.abs(scores[0] - scores[1])));
-      for (const { char, x, probability } of options[winner]) {
-        glyphs.push({ char, x, places: [x, x], probability: probability * share });
-      }
-    }
-    const [a, b] = readings.map((reading, k) => reading.glyphs[after[k]]);
-    if (a) {
-      const char = agreement > (T.acc ?? 0.75) ? a.char : b.char;
-      glyphs.push({
-        char,
-        x: mean([a.x, b.x]),
-        places: [a.x, b.x],
-        probability: 1 - (1 - a.probability) * (1 - b.probability),
-      });
-    }
-    before = after;
+  for (const pair of sharedGlyphs(stretch.glyphs, inStretch)) {
+    const [a, b] = [stretch.glyphs[pair[0]], inStretch[pair[1]]];
+    const confidence = 1 - (1 - a.probability) * (1 - b.probability);
+    glyphs.push(...settle(voices, before, pair, stretch), { ...a, places: [a.x, b.x], confidence });
+    before = pair;
   }
-  return { glyphs, agreement };
+  glyphs.push(...settle(voices, before, [stretch.glyphs.length, inStretch.length], stretch));
+
+  const words = [];
+  glyphs.forEach((glyph, index) => {
+    if (index === 0 || isSpaceBetween(voices, glyphs[index - 1], glyph)) words.push([]);
+    words.at(-1).push(glyph);
+  });
+  return words;
 }

@@ -1,31 +1,29 @@
-const BROKEN_WORD = /\p{L}[-\u00ad]$/u;
+const BROKEN_WORD = /\p{L}-$/u;
 const DASH = /\S[-–—]$/;
 const LOWER_CASE = /^\p{Ll}/u;
 
-/** The text so far, made ready for `next` to follow on the same line. */
-function runOn(text, next) {
-  const ending = text.slice(-2);
-  if (BROKEN_WORD.test(ending) && LOWER_CASE.test(next)) return text.slice(0, -1);
-  return DASH.test(ending) ? text : `${text} `;
-}
-
-/**
- * The text of recognised blocks, and where each line sits in it: `{ text, spans }`, a span being
- * `{ line, start, end }`. A line that `wraps` runs on into the next, unless breaks are kept.
- */
-export function placeLines(blocks, { keepLineBreaks = false } = {}) {
-  let text = '';
-  const spans = [];
-  for (const { lines } of blocks) {
-    lines.forEach((line, index) => {
-      if (index === 0) text += text ? '\n\n' : '';
-      else if (lines[index - 1].wraps && !keepLineBreaks) text = runOn(text, line.text);
-      else text += '\n';
-      spans.push({ line, start: text.length, end: text.length + line.text.length });
-      text += line.text;
-    });
+/** A wrapped line's text, and what follows it when the break is kept and when it is not. */
+function wrapOf(text, next) {
+  if (BROKEN_WORD.test(text) && LOWER_CASE.test(next)) {
+    return { text: text.slice(0, -1), broken: '-\n', joined: '' };
   }
-  return { text, spans };
+  return { text, broken: '\n', joined: DASH.test(text) ? '' : ' ' };
 }
 
-export const plainText = (blocks, options) => placeLines(blocks, options).text;
+/** The lines of recognised blocks, each as `{ line, text, broken, joined }`. */
+export const linesWithEndings = (blocks) =>
+  blocks.flatMap(({ lines }, blockIndex) =>
+    lines.map((line, index) => {
+      const next = lines[index + 1];
+      if (next && line.wraps) return { line, ...wrapOf(line.text, next.text) };
+      const blockEnding = blockIndex < blocks.length - 1 ? '\n\n' : '';
+      const ending = next ? '\n' : blockEnding;
+      return { line, text: line.text, broken: ending, joined: ending };
+    }),
+  );
+
+/** The text of recognised blocks. A paragraph's lines are joined, unless breaks are kept. */
+export const plainText = (blocks, { keepLineBreaks = false } = {}) =>
+  linesWithEndings(blocks)
+    .map(({ text, broken, joined }) => text + (keepLineBreaks ? broken : joined))
+    .join('');

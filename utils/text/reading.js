@@ -1,15 +1,21 @@
 // A line reader gives, for each step along a line, a probability for every character and for the
-// blank, "nothing new here" (connectionist temporal classification).
+// blank, "nothing new here" (connectionist temporal classification). Places along a line are
+// counted in line heights from its start.
 const BLANK = 0;
 const SPACE = 1;
 
-const PLAIN_FORMS = {
+// How well a character that a reader cannot spell stands in for whatever it saw there.
+const EVERYDAY_CHARS = 'ß€£¥œŒ¿¡«';
+const EVERYDAY_FIT = 0.5;
+const RARE_FIT = 0.02;
+
+const plainForms = {
   ...{ '‘': "'", '’': "'", '“': '"', '”': '"', '„': '"', '–': '-' },
-  ...{ ı: 'i', ł: 'l', Ł: 'L', ø: 'o', Ø: 'O', đ: 'd', Đ: 'D' },
+  ...{ ı: 'i', ł: 'l', Ł: 'L', ø: 'o', Ø: 'O', đ: 'd', Đ: 'D', ħ: 'h', Ħ: 'H' },
 };
 
 /** A character without its accent or typographic flourish. */
-export const plainForm = (char) => (PLAIN_FORMS[char] ??= char.normalize('NFD')[0]);
+export const plainForm = (char) => (plainForms[char] ??= char.normalize('NFD')[0]);
 
 /** What a reader can spell. Its classes start with the blank and the space. */
 export function alphabetOf(chars) {
@@ -22,30 +28,36 @@ export function alphabetOf(chars) {
 }
 
 /**
- * A reader's output for the stretch of a line from `start` to `end`. Its `glyphs` are the likeliest
+ * A reader's outputs for the stretch of a line from `start` to `end`. Its `glyphs` are the likeliest
  * characters, spaces aside, as `{ char, x, probability }`.
  */
-export function readingOf({ best, probabilities }, alphabet, start, end) {
-  const size = alphabet.chars.length;
+export function readingOf({ best, probabilities, ink }, alphabet, start, end) {
   const stepWidth = (end - start) / best.length;
   const glyphs = [];
   for (let step = 0; step < best.length; step += 1) {
     const index = best[step];
     if (index === BLANK || index === SPACE) continue;
-    const probability = probabilities[step * size + index];
-    const x = start + (step + 0.5) * stepWidth;
-    if (index !== best[step - 1]) glyphs.push({ char: alphabet.chars[index], x, probability });
-    else if (probability > glyphs.at(-1).probability)
-      Object.assign(glyphs.at(-1), { x, probability });
+    const glyph = {
+      char: alphabet.chars[index],
+      x: start + (step + 0.5) * stepWidth,
+      probability: probabilities[step * alphabet.chars.length + index],
+    };
+    if (index !== best[step - 1]) glyphs.push(glyph);
+    else if (glyph.probability > glyphs.at(-1).probability) glyphs[glyphs.length - 1] = glyph;
   }
-  return { glyphs, probabilities, alphabet, start, end, stepWidth, steps: best.length };
+  return { glyphs, probabilities, ink, alphabet, start, end, stepWidth, steps: best.length };
 }
 
-function stepAt({ start, stepWidth, steps }, x) {
-  return Math.max(0, Math.min(steps - 1, Math.floor((x - start) / stepWidth)));
+const stepAt = ({ start, stepWidth, steps }, x) =>
+  Math.max(0, Math.min(steps - 1, Math.floor((x - start) / stepWidth)));
+
+/** How likely the reader found exactly `char` at a place. */
+export function chanceAt(reading, x, char) {
+  const { chars } = reading.alphabet;
+  return reading.probabilities[stepAt(reading, x) * chars.length + chars.indexOf(char)];
 }
 
-/** How likely a space is between two places on the line. */
+/** How likely a space is between two places. */
 export function spaceBetween(reading, from, to) {
   const size = reading.alphabet.chars.length;
   let none = 1;
@@ -57,26 +69,34 @@ export function spaceBetween(reading, from, to) {
 
 /**
  * How likely it is that `chars` are what stands between two places, accents and spaces aside: the
- * sum over every way of spreading them over the steps. A character that the reader does not know
- * may be whatever it saw, or nothing.
+ * sum over every way of spreading them over the steps.
  */
 export function likelihoodOf(reading, chars, from, to) {
   const { probabilities, alphabet } = reading;
   const keys = chars.map(plainForm);
-  // Even states are the blanks around the characters, odd states the characters.
-  let states = Array.from({ length: 2 * keys.length + 1 }, (_, state) => (state === 0 ? 1 : 0));
+  const classes = keys.map((key) => alphabet.classes.get(key));
+  // The chance of having come as far as each character, and as far as the blank before each.
+  const on = new Float64Array(keys.length);
+  const before = new Float64Array(keys.length + 1);
+  before[0] = 1;
   for (let step = stepAt(reading, from), last = stepAt(reading, to); step <= last; step += 1) {
     const row = step * alphabet.chars.length;
     const blank = probabilities[row + BLANK] + probabilities[row + SPACE];
-    states = states.map((value, state, before) => {
-      const reach = value + (before[state - 1] ?? 0);
-      if (state % 2 === 0) return reach * blank;
-      const position = (state - 1) / 2;
-      const skip = position > 0 && keys[position] !== keys[position - 1] ? before[state - 2] : 0;
-      const classes = alphabet.classes.get(keys[position]);
-      const chance = classes?.reduce((total, index) => total + probabilities[row + index], 0);
-      return (reach + skip) * (chance ?? Math.max(0.1, 1 - blank));
-    });
+    for (let i = keys.length - 1; i >= 0; i -= 1) {
+      let chance = 0;
+      if (!classes[i]) chance = Math.max(0.1, 1 - blank);
+      else
+        for (let k = 0; k < classes[i].length; k += 1) chance += probabilities[row + classes[i][k]];
+      const straightOn = i > 0 && keys[i] !== keys[i - 1] ? on[i - 1] : 0;
+      before[i + 1] = (before[i + 1] + on[i]) * blank;
+      on[i] = (on[i] + before[i] + straightOn) * chance;
+    }
+    before[0] *= blank;
   }
-  return states.at(-1) + (states.at(-2) ?? 0);
+  return keys
+    .filter((_, i) => !classes[i])
+    .reduce(
+      (total, key) => total * (EVERYDAY_CHARS.includes(key) ? EVERYDAY_FIT : RARE_FIT),
+      before[keys.length] + (on[keys.length - 1] ?? 0),
+    );
 }

@@ -10,3 +10,6 @@ export function quantile(items, share, valueOf, weightOf = () => 1) {
 }
 
 export const median = (items, valueOf, weightOf) => quantile(items, 0.5, valueOf, weightOf);
+
+/** The log of the odds, kept finite at 0 and 1. */
+export const logit = (chance) => Math.log((chance + 1e-4) / (1 - chance + 1e-4));

@@ -3,7 +3,7 @@ import { boxOf, rectAround } from './boxes';
 const MIN_SCORE = 0.5 * 255;
 const MIN_SIDE = 3;
 // The detector marks a line's core, shrunk by a share of its area over its perimeter.
-const GROWTH = globalThis.T?.growth ?? 1.7;
+const GROWTH = 1.7;
 // A stubbier shape than this says little about the direction of its text.
 const MIN_ASPECT_FOR_ANGLE = 3;
 

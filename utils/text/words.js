@@ -1,24 +1,35 @@
-import { spaceBetween } from './reading';
+import { partOf } from './boxes';
+import { gapBetween, inkedPart } from './ink';
+import { chanceAt, plainForm } from './reading';
+import { logit } from './statistics';
 
-const T = globalThis.T ?? {};
-const logit = (p) => Math.log((p + 1e-4) / (1 - p + 1e-4));
+// How far a word's ink can reach past the places at which its end letters were named.
+const OVERHANG = 0.6;
+const MARGIN = 0.04;
 
-export function wordsOf({ glyphs, agreement }, latin, robust) {
-  const groups = [];
-  glyphs.forEach((glyph, index) => {
-    const last = glyphs[index - 1];
-    const odds = (reading, k) => logit(spaceBetween(reading, last.places[k], glyph.places[k]));
-    if (
-      !last ||
-      (T.sl ?? 0.7) * agreement ** 2 * odds(latin, 0) + odds(robust, 1) + (T.sb ?? 2) > 0
-    )
-      groups.push([]);
-    groups.at(-1).push(glyph);
+/** For an apostrophe, the log odds that it is curly and not straight. */
+function curlOf(quick, x) {
+  const [curly, straight] = ['’', "'"].map((char) => chanceAt(quick, x, char));
+  return curly + straight > 0.5 ? logit(curly / (curly + straight)) : undefined;
+}
+
+/** Lists of glyphs as `{ glyphs, box }`, placed by the ink that the quick reader saw in `box`. */
+export function placeWords(words, quick, box) {
+  const gaps = words.slice(1).map((word, i) => gapBetween(quick, words[i].at(-1).x, word[0].x));
+  return words.map((word, index) => {
+    const { start, end } = inkedPart(
+      quick,
+      Math.max(gaps[index - 1]?.end ?? 0, word[0].x - OVERHANG),
+      Math.min(gaps[index]?.start ?? quick.end, word.at(-1).x + OVERHANG),
+    );
+    return {
+      box: partOf(box, (start - MARGIN) / quick.end, (end + MARGIN) / quick.end),
+      glyphs: word.map(({ char, x, probability, confidence = probability }) => ({
+        char,
+        probability,
+        confidence,
+        curl: plainForm(char) === "'" ? curlOf(quick, x) : undefined,
+      })),
+    };
   });
-  return groups.map((group) => ({
-    text: group.map((glyph) => glyph.char).join(''),
-    start: group[0].x - 0.2,
-    end: group.at(-1).x + 0.2,
-    confidence: Math.min(...group.map((glyph) => glyph.probability)),
-  }));
 }

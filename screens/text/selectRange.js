@@ -1,0 +1,4 @@
+export function selectRange(input, { start, end }) {
+  input.focus();
+  input.setSelection(start, end);
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useOpenTextResult } from '../../hooks/useOpenTextResult';
+import { usePickImages } from '../../hooks/usePickImages';
+import { useTask } from '../../hooks/useTask';
+import { importImages } from '../../services/images/pickImages';
+import { takePhoto } from '../../services/images/takePhoto';
+import { openSettings } from '../../services/sharing/links';
+import { recognizePhotos } from '../../services/textRecognizer/recognizePhotos';
+import { confirm } from '../../stores/overlays';
+
+async function explainRefusal(error) {
+  if (error.code !== 'camera-denied') throw error;
+  const question = { title: 'The camera is off', message: error.message, icon: 'camera-outline' };
+  if (await confirm({ ...question, confirmLabel: 'Open Settings' })) await openSettings();
+  return [];
+}
+
+/** The last photos stay at hand, with their `pages` once read, so a cancel or Back loses nothing. */
+export function useRecognition() {
+  const run = useTask();
+  const pickImages = usePickImages();
+  const openTextResult = useOpenTextResult();
+  const [last, setLast] = useState(null);
+
+  async function read(photos) {
+    if (!photos?.length) return;
+    setLast({ photos });
+    const pages = await run('Recognising text', (task) => recognizePhotos(photos, task));
+    if (!pages) return;
+    setLast({ photos, pages });
+    openTextResult({ pages });
+  }
+
+  async function readFromCamera() {
+    const shots = await takePhoto().catch(explainRefusal);
+    if (shots.length > 0) await read(await run('Opening photo', () => importImages(shots)));
+  }
+
+  return {
+    last,
+    readFromCamera,
+    readFromPhotos: async () => read(await pickImages({ multiple: true })),
+    reopen: () => (last.pages ? openTextResult({ pages: last.pages }) : read(last.photos)),
+  };
+}

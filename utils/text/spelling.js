@@ -1,0 +1,95 @@
+import { plainForm } from './reading';
+import { mean } from './statistics';
+
+// The readers see one line at a time. What the rest of the page shows settles some of their doubts.
+const SURE_ACCENT = 0.9;
+const LONE_ACCENT = 0.97;
+const EVERYDAY_ACCENT = 0.6;
+const EVERYDAY_ACCENTS = 'àáâãäçèéêëíîïñóôõöùúûü';
+const MIN_ACCENT_SHARE = 0.005;
+const CURLY_ODDS = -3.5;
+
+// Marks that look like an apostrophe beside the letter.
+const WITHOUT_CARON = { ď: "d'", Ľ: "L'", ľ: "l'" };
+
+const isAccented = (char) => plainForm(char) !== char && /\p{L}/u.test(char);
+
+/** Specks pass for accents, so a page with next to none needs better proof of each. */
+function accentJudge(glyphs) {
+  const sure = glyphs.filter((glyph) => glyph.probability > SURE_ACCENT && isAccented(glyph.char));
+  const counts = new Map();
+  for (const letter of sure.map((glyph) => glyph.char.toLowerCase())) {
+    counts.set(letter, (counts.get(letter) ?? 0) + 1);
+  }
+  const isAccentedPage = sure.length > MIN_ACCENT_SHARE * glyphs.length;
+  const isTurkish = [...'şğüöç'].some((letter) => counts.has(letter));
+  return ({ char, probability }) => {
+    const letter = char.toLowerCase();
+    if (letter === 'ı') return isTurkish;
+    if (isAccentedPage && counts.get(letter) > 1) return true;
+    if (isAccentedPage && EVERYDAY_ACCENTS.includes(letter)) return probability > EVERYDAY_ACCENT;
+    return probability > LONE_ACCENT;
+  };
+}
+
+/** A page keeps to one style of quotation mark. */
+function withQuotes(text, isCurly) {
+  // The two strokes of a double mark are often read once more, or one by one.
+  const straight = text.replace(/['‘’"“”]{2,}|[“”]/g, '"').replace(/[‘’]/g, "'");
+  if (!isCurly) return straight;
+  if (text === '“') return text;
+  return straight
+    .replace(/^([([]?)"(?=.)/, '$1“')
+    .replace(/^([([“]?)'(?=\p{L})/u, '$1‘')
+    .replace(/"/g, '”')
+    .replace(/'/g, '’');
+}
+
+// In many typefaces I, l and 1 look the same, as do O and 0: the letters around them decide.
+const LOOK_ALIKES = [
+  [/^l(?=[bcdfgmnprstvz]\p{Ll}{2}|l(?:s?$|s?[/,.])|[fnst]$)/u, () => 'I'],
+  [/^([("“]?)l(?=ll)/, (_, before) => `${before}I`],
+  [/^ÉI$/, () => 'Él'],
+  [/æ?œu|æu/, () => 'œu'],
+  [/(\p{Ll}{2})I(?=\p{Ll}{2})/gu, (_, before) => `${before}l`],
+  [/^(\p{Lu}{2,})l(?=\p{Lu}+$)/u, (_, before) => `${before}I`],
+  [/^\p{Lu}+(?:0\p{Lu}+)+[.,:]?$/u, (word) => (word.length > 4 ? word.replace(/0/g, 'O') : word)],
+  [/^[$€£]?\d[\d.,:]*O[\d.,:O]*\d$/, (word) => word.replace(/O/g, '0')],
+];
+
+const SPANISH_LOOK_ALIKES = [
+  [/^i(?=\p{Lu}\p{Ll})(?!P[ah]|Pod|Mac)/u, () => '¡'],
+  [/^EI$/, () => 'El'],
+];
+
+/** Lines of glyphs as lines of text: `{ text, box, confidence, words }`. */
+export function spellLines(lines) {
+  const glyphs = lines.flatMap((line) => line.words.flatMap((word) => word.glyphs));
+  const keepsAccent = accentJudge(glyphs);
+  const curls = glyphs.map((glyph) => glyph.curl).filter((curl) => curl !== undefined);
+  const isCurly =
+    curls.length > 0 ? mean(curls) > CURLY_ODDS : glyphs.some(({ char }) => /[“”]/.test(char));
+  globalThis.T?.log?.('curl', mean(curls).toFixed(1), curls.length);
+
+  const isSpanish = glyphs.some(({ char }) => char === '¿' || char === 'ñ');
+  const lookAlikes = isSpanish ? [...LOOK_ALIKES, ...SPANISH_LOOK_ALIKES] : LOOK_ALIKES;
+
+  const charOf = (glyph) =>
+    isAccented(glyph.char) && !keepsAccent(glyph)
+      ? (WITHOUT_CARON[glyph.char] ?? plainForm(glyph.char))
+      : glyph.char;
+  const textOf = (word) =>
+    lookAlikes.reduce(
+      (text, [pattern, mend]) => text.replace(pattern, mend),
+      withQuotes(word.glyphs.map(charOf).join(''), isCurly),
+    );
+
+  return lines.map(({ box, confidence, words }) => {
+    const spelt = words.map((word) => ({
+      text: textOf(word),
+      box: word.box,
+      confidence: Math.min(...word.glyphs.map((glyph) => glyph.confidence)),
+    }));
+    return { text: spelt.map((word) => word.text).join(' '), box, confidence, words: spelt };
+  });
+}
