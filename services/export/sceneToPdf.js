@@ -1,5 +1,4 @@
 import { pageLayout, pdfPlacement } from '../../utils/export/pageLayout';
-import { sceneForm } from '../../utils/export/pdfForm';
 import { imageSources } from '../../utils/scene/imageSources';
 import { readScenePicture } from '../pixels/scenePicture';
 import { embedPicture } from './pdfPicture';
@@ -15,6 +14,7 @@ async function embedScene(doc, scene) {
       if (images.has(source)) continue;
       images.set(source, (await embedPicture(doc, await readScenePicture(source))).ref);
     }
+    const { sceneForm } = await import('../../utils/export/pdfForm');
     forms.set(scene, sceneForm(doc.context, scene, images));
   }
   return forms.get(scene);
@@ -50,5 +50,5 @@ export async function sceneToPdf(scene, options) {
   const { width, height, box } = pageLayout(scene, options);
   const page = doc.addPage([width, height]);
   await drawSceneOnPage(doc, page, scene, pdfPlacement(scene, box, height));
-  return doc.save();
+  return doc.save({ useObjectStreams: false });
 }

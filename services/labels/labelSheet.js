@@ -67,7 +67,7 @@ export async function labelsToPdf(entries, sheet, task) {
       await drawSceneOnPage(doc, page, label, matrix);
     });
   }
-  return doc.save();
+  return doc.save({ useObjectStreams: false });
 }
 
 // How a code scans does not depend on the sheet, so each is decoded once.

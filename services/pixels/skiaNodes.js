@@ -62,12 +62,12 @@ function drawPath({ canvas, skia }, node, opacity) {
 }
 
 function drawImage({ canvas, skia, images }, { source, x, y, width, height }, opacity) {
-  const { Skia, FilterMode, MipmapMode } = skia;
+  const { FilterMode, MipmapMode } = skia;
   const image = images.get(source);
-  const whole = Skia.XYWHRect(0, 0, image.width(), image.height());
-  const box = Skia.XYWHRect(x, y, width, height);
+  // Drawn into a rectangle, an image gets no mipmaps and turns ragged when it shrinks.
+  canvas.concat(toRows([width / image.width(), 0, 0, height / image.height(), x, y]));
   withPaint(skia, 'black', opacity, (paint) =>
-    canvas.drawImageRectOptions(image, whole, box, FilterMode.Linear, MipmapMode.Linear, paint),
+    canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint),
   );
 }
 

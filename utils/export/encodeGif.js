@@ -1,10 +1,11 @@
 import { checkpoint } from '../tasks';
-import { createColorSampler, gifPalette } from './gifPalette';
+import { createColorSampler } from './gifColors';
+import { gifPalette } from './gifPalette';
 import { createGifWriter } from './gifWriter';
 import { pixelSize } from './pixelGrid';
 
-const SAMPLE_FRAMES = 24;
-const SAMPLE_SIZE = 128;
+const SAMPLE_FRAMES = 12;
+const SAMPLE_SIZE = 256;
 const PALETTE_SHARE = 0.1;
 
 async function choosePalette({ frames, width, height, pixelsAt }, task) {
@@ -15,7 +16,7 @@ async function choosePalette({ frames, width, height, pixelsAt }, task) {
     await checkpoint(task, (PALETTE_SHARE * sample) / count, 'Choosing colours');
     sampler.add(await pixelsAt(Math.floor((sample * frames) / count), size));
   }
-  return gifPalette(sampler.samples);
+  return gifPalette(sampler);
 }
 
 /**

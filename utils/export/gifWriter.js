@@ -1,5 +1,5 @@
 import { GIFEncoder } from 'gifenc';
-import { colorsOf } from './gifPalette';
+import { colorsOf } from './gifColors';
 
 const UNCHANGED = 255;
 const KEEP_PREVIOUS_FRAME = 1;

@@ -1,3 +1,4 @@
+import { deflate } from 'pako';
 import { invert, scaleOf, transformPoint } from '../scene/matrix';
 import { MITER_LIMIT, isGradient, needsLayer, rgbOf, splitAlpha } from '../scene/paint';
 import { pathOperators, pdfNumbers } from './pdfOperators';
@@ -5,6 +6,9 @@ import { alphaShading, colorShading } from './pdfShading';
 
 // `at` is where a node is drawn: { context, images, resources, corners }. `corners` are the
 // scene's, in the current coordinates; forms and masks need them as their bounds.
+
+/** Without a JIT, pdf-lib's usual compression takes most of an export's time and saves little. */
+const QUICK = { level: 1, memLevel: 6 };
 
 const CAPS = { butt: 0, round: 1, square: 2 };
 const JOINS = { miter: 0, round: 1, bevel: 2 };
@@ -35,8 +39,10 @@ function form(outer, write, entries) {
   const { count, ...Resources } = at.resources;
   const [xs, ys] = [0, 1].map((axis) => at.corners.map((corner) => corner[axis]));
   const BBox = [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
-  const dictionary = { Type: 'XObject', Subtype: 'Form', BBox, Resources, ...entries };
-  return at.context.register(at.context.flateStream(content, dictionary));
+  const dictionary = { Type: 'XObject', Subtype: 'Form', Filter: 'FlateDecode', BBox, Resources };
+  return at.context.register(
+    at.context.stream(deflate(content, QUICK), { ...dictionary, ...entries }),
+  );
 }
 
 const shade = (at, shading) => `${resourceName(at, 'Shading', shading)} sh\n`;
