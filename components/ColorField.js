@@ -10,14 +10,19 @@ import SwatchStrip from './colors/SwatchStrip';
 import Icon from './Icon';
 import Labelled from './Labelled';
 
-/** A `#RRGGBB` colour: a custom one, one of the saved palette, or a standard swatch. */
-export default function ColorField({ label, value, hint, onChange }) {
+/** Each colour once, as `[hex, name]`. */
+function choicesOf(suggested, saved) {
+  const hexes = [...suggested, ...saved.map(({ hex }) => hex), ...Object.keys(SWATCHES)];
+  const nameOf = (hex) => saved.find((color) => color.hex === hex)?.label || SWATCHES[hex] || hex;
+  return [...new Set(hexes.map((hex) => hex.toUpperCase()))].map((hex) => [hex, nameOf(hex)]);
+}
+
+/** A `#RRGGBB` colour: a custom one, one that is `suggested`, one of the palette, or a swatch. */
+export default function ColorField({ label, value, hint, suggested = [], onChange }) {
   const { colors } = useTheme();
   const [isMixing, setMixing] = useState(false);
   const current = value?.toUpperCase();
-  const saved = palette.useAll().map(({ hex, label: name }) => [hex, name || SWATCHES[hex] || hex]);
-  const isSaved = ([hex]) => saved.some(([savedHex]) => savedHex === hex);
-  const choices = [...saved, ...Object.entries(SWATCHES).filter((swatch) => !isSaved(swatch))];
+  const choices = choicesOf(suggested, palette.useAll());
   const isCustom = Boolean(current) && !choices.some(([hex]) => hex === current);
 
   const shown = (

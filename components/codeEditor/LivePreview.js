@@ -20,7 +20,7 @@ function pictureSize({ width, height }, { isWide, isTyping }) {
 
 /**
  * An editor's pinned preview with the scan check's verdict; a tap enlarges it. `preview` is
- * `{ scene, error, summary, isSample, isFaded }`. While the keyboard is open it shrinks,
+ * `{ scene, error, fault, summary, isSample, isFaded }`. While the keyboard is open it shrinks,
  * and its `action` and children make way.
  */
 export default function LivePreview({ preview, isWide, action, children }) {
@@ -32,6 +32,7 @@ export default function LivePreview({ preview, isWide, action, children }) {
 
   const width = Math.min(window.width, MAX_PAGE_WIDTH) - 2 * SPACE.lg;
   const size = pictureSize({ width, height: window.height }, { isWide, isTyping });
+  const tallness = preview.scene ? preview.scene.height / preview.scene.width : 1;
   const isStacked = isWide && !isTyping;
   const maxLines = isStacked ? 2 : Math.floor(size.height / STATUS_LINE) - 1;
 
@@ -42,7 +43,12 @@ export default function LivePreview({ preview, isWide, action, children }) {
           <PreviewPicture preview={preview} {...size} />
         </Tappable>
         <View style={isStacked ? styles.statusBelow : styles.statusBeside}>
-          <ScanStatus preview={preview} verdict={verdict} maxLines={maxLines} />
+          <ScanStatus
+            preview={preview}
+            verdict={verdict}
+            maxLines={maxLines}
+            centered={isStacked}
+          />
           {isTyping ? null : action}
         </View>
       </View>
@@ -51,9 +57,9 @@ export default function LivePreview({ preview, isWide, action, children }) {
         <PreviewPicture
           preview={preview}
           width={width}
-          height={Math.min(width, window.height * 0.55)}
+          height={Math.min(width * tallness, window.height * 0.55)}
         />
-        <ScanStatus preview={preview} verdict={verdict} />
+        <ScanStatus preview={preview} verdict={verdict} centered />
       </Sheet>
     </View>
   );

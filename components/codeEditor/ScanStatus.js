@@ -4,7 +4,7 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 import Inline from '../Inline';
 
-function statusOf({ preview: { error, isSample, summary }, verdict }) {
+function statusOf({ preview: { error, fault, isSample, summary }, verdict }) {
   if (error) {
     return {
       title: 'Can’t be drawn',
@@ -13,11 +13,13 @@ function statusOf({ preview: { error, isSample, summary }, verdict }) {
       lines: [error.message],
     };
   }
+  // On a small screen the field's own error may be out of sight.
+  if (fault) return { title: 'Not ready', icon: 'alert-circle', tone: 'danger', lines: [fault] };
   if (verdict?.scans === false) {
     return { title: 'May not scan', icon: 'warning', tone: 'warning', lines: verdict.problems };
   }
   if (isSample) {
-    const lines = ['Your code appears here as you type.'];
+    const lines = ['Fill in the form to see your own code.'];
     return { title: 'Sample', icon: 'eye-outline', tone: 'muted', lines };
   }
   return verdict
@@ -26,21 +28,25 @@ function statusOf({ preview: { error, isSample, summary }, verdict }) {
 }
 
 /** The scan check's verdict on a preview, over the causes or, with none, what the code holds. */
-export default function ScanStatus({ preview, verdict, maxLines }) {
+export default function ScanStatus({ preview, verdict, maxLines, centered }) {
   const { title, icon, tone, lines } = statusOf({ preview, verdict });
   return (
-    <View role="status" style={styles.status}>
+    <View role="status" style={[styles.status, centered && styles.centered]}>
       <Inline gap={6}>
         <Icon name={icon} size={18} tone={tone} />
         <AppText variant="control" tone={tone} numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
       </Inline>
-      <AppText variant="caption" tone="muted" numberOfLines={maxLines}>
+      <AppText variant="caption" tone="muted" numberOfLines={maxLines} centered={centered}>
         {lines.join('\n')}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ status: { gap: SPACE.xs }, title: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  status: { gap: SPACE.xs },
+  centered: { alignItems: 'center' },
+  title: { flexShrink: 1 },
+});

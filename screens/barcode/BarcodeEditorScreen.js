@@ -5,6 +5,7 @@ import { useEditedCode } from '../../hooks/useEditedCode';
 import { useOpenExport } from '../../hooks/useOpenExport';
 import { useSaveCode } from '../../hooks/useSaveCode';
 import { codeSubject } from '../../utils/codes/codeSubject';
+import { titleOf } from '../../utils/library/filters';
 import BarcodeForm from './BarcodeForm';
 import { useBarcodeDraft } from './useBarcodeDraft';
 
@@ -22,7 +23,7 @@ export default function BarcodeEditorScreen() {
       footer={
         <EditorActions
           disabled={!code}
-          onExport={() => openExport(codeSubject(edited.name || code.payload, code))}
+          onExport={() => openExport(codeSubject(titleOf({ ...edited, ...code }), code))}
           onSave={() => save(code)}
         />
       }

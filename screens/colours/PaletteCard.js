@@ -29,7 +29,7 @@ function PaletteRow({ color }) {
   const { id, hex, label } = color;
   const name = label || hex;
   const actions = [
-    ['pencil-outline', 'Name', () => rename(color)],
+    ['create-outline', 'Name', () => rename(color)],
     ['copy-outline', 'Copy', () => copyText(hex, `Copied ${hex}`)],
     ['trash-outline', 'Delete', () => showUndoToast('Colour deleted', palette.remove(id), name)],
   ];
@@ -73,7 +73,7 @@ export default function PaletteCard() {
           <EmptyState
             icon="color-palette-outline"
             title="Your palette is empty"
-            hint="Saved colours appear in every colour field."
+            hint="Keep colours for codes and designs."
             action={{ ...add, variant: 'tinted' }}
           />
         </Card>

@@ -1,6 +1,6 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import StoredImage from '../../components/StoredImage';
+import TouchArea from '../../components/TouchArea';
 import { MAX_PAGE_WIDTH, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 import { WHITE } from '../../utils/colors/colors';
@@ -19,22 +19,18 @@ export default function SamplingStage({ picture: { uri, pixels }, point, onMove 
   const size = { width: pixels.width * scale, height: pixels.height * scale };
 
   const follow = (touch) => onMove(pointUnder(touch, pixels, scale));
-  const pan = usePanGesture({ runOnJS: true, minDistance: 0, onBegin: follow, onUpdate: follow });
 
   return (
     <View style={[styles.stage, { backgroundColor: colors.field }]}>
-      <GestureDetector gesture={pan}>
-        <View
-          accessible
-          role="img"
-          aria-label="Picture to pick colours from"
-          collapsable={false}
-          style={[styles.paper, size]}
-        >
-          <StoredImage location={uri} style={[styles.picture, size]} />
-          <Loupe pixels={pixels} point={point} scale={scale} />
-        </View>
-      </GestureDetector>
+      <TouchArea
+        label="Picture to pick colours from"
+        onStart={follow}
+        onMove={follow}
+        style={[styles.paper, size]}
+      >
+        <StoredImage location={uri} style={[styles.picture, size]} />
+        <Loupe pixels={pixels} point={point} scale={scale} />
+      </TouchArea>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { Controller } from 'react-hook-form';
 import { Platform } from 'react-native';
+import ChipGroup from '../../components/ChipGroup';
 import FormField from '../../components/FormField';
-import Segmented from '../../components/Segmented';
 import SwitchRow from '../../components/SwitchRow';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
@@ -25,7 +25,7 @@ export default function ContentField({ control, descriptor }) {
   if (kind === 'choice' || kind === 'switch') {
     const render = ({ field: { value, onChange } }) =>
       kind === 'choice' ? (
-        <Segmented label={label} options={options} value={value} onChange={onChange} />
+        <ChipGroup label={label} options={options} value={value} onChange={onChange} />
       ) : (
         <SwitchRow title={label} value={value} onChange={onChange} />
       );

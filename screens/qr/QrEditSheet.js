@@ -8,7 +8,7 @@ export default function QrEditSheet({ code, onDone, onClose }) {
 
   async function finish() {
     const finished = await draft.finish();
-    if (finished) onDone(finished);
+    if (finished) await onDone(finished);
   }
 
   return (

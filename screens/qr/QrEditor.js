@@ -10,7 +10,7 @@ import { loadTemplate } from '../../stores/templateActions';
 import { canvasWithCode } from '../../utils/canvas/withCode';
 import { codeSubject } from '../../utils/codes/codeSubject';
 import { styleInTemplate, styleOutOfTemplate } from '../../utils/codes/templateStyle';
-import { describePayload } from '../../utils/payloads/contentTypes';
+import { titleOf } from '../../utils/library/filters';
 import TemplateSheet from '../templates/TemplateSheet';
 import QrPanels from './QrPanels';
 import QrPreview from './QrPreview';
@@ -56,7 +56,7 @@ export default function QrEditor({ edited, initialTemplate, notice }) {
   async function exportCode() {
     const code = await draft.finish();
     if (!code) return;
-    const name = edited.name || describePayload(code.payload);
+    const name = titleOf({ ...edited, ...code });
     openExport(
       template
         ? designSubject(name, canvasWithCode(template.canvas, code))

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useMemo, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { get, useForm, useWatch } from 'react-hook-form';
 import { decrypt, encrypt } from '../../services/cipher/cipher';
 import { byteLength } from '../../utils/codes/qrCapacity';
 import {
@@ -13,6 +13,11 @@ import {
 import { isSealed, sealedPlaceholder } from '../../utils/payloads/sealed';
 
 const SECRET_FIELDS = ['secret.passphrase', 'secret.repeated'];
+
+const fieldNamesOf = (values) => [
+  ...contentFieldsOf(values).map(({ name }) => name),
+  ...(values.secret.isOn ? SECRET_FIELDS : []),
+];
 
 const sourceOf = (text, passphrase) => ({ text, form: qrFormOf(text, passphrase) });
 
@@ -28,7 +33,7 @@ export function useQrContent(initialPayload = '') {
   const [locked, setLocked] = useState(isSealed(initialPayload) ? initialPayload : null);
   const [source, setSource] = useState(() => sourceOf(locked ? '' : initialPayload));
   const [sealed, setSealed] = useState(null);
-  const { control, reset, trigger, getFieldState } = useForm({
+  const { control, reset, trigger, getFieldState, formState } = useForm({
     defaultValues: source.form,
     context: source,
     resolver,
@@ -40,8 +45,7 @@ export function useQrContent(initialPayload = '') {
 
   // One field can mend another's error, as the passphrase does for its repetition.
   useEffect(() => {
-    const names = [...contentFieldsOf(values).map(({ name }) => name), ...SECRET_FIELDS];
-    const invalid = names.filter((name) => getFieldState(name).invalid);
+    const invalid = fieldNamesOf(values).filter((name) => getFieldState(name).invalid);
     if (invalid.length > 0) trigger(invalid);
   }, [values, getFieldState, trigger]);
 
@@ -78,6 +82,9 @@ export function useQrContent(initialPayload = '') {
     locked,
     payload: locked ?? (secretBytes > 0 ? encrypted : text),
     isPlaceholder,
+    fault: fieldNamesOf(values)
+      .map((name) => get(formState.errors, name)?.message)
+      .find(Boolean),
     hasChanges: differsFrom(values, source.form),
     unlock,
     startAgain: () => open(sourceOf('')),

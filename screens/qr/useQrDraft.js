@@ -50,6 +50,7 @@ export function useQrDraft(code, canvas) {
     preview: {
       scene,
       error,
+      fault: content.fault,
       isSample,
       isFaded: isSample && !canvas && panel === 'content',
       summary: content.isPlaceholder ? PLACEHOLDER_NOTE : describePayload(payload),

@@ -3,11 +3,11 @@ import { CODE_FORMATS } from './formats';
 
 // OCR-B, the typeface of barcodes, comes with bwip-js. Its characters are all equally wide.
 const FONT_SIZE = 100;
-const ADVANCE = 66;
+const ADVANCE = 72;
 
 /** The height of a capital, and of a line with its tails, for characters one unit wide. */
-export const CAP_HEIGHT = 1.02;
-export const LINE_HEIGHT = 1.3;
+export const CAP_HEIGHT = 0.93;
+export const LINE_HEIGHT = 1.2;
 
 const round = (value) => Math.round(value * 100) / 100;
 

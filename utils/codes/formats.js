@@ -160,6 +160,6 @@ export const BARCODE_FORMATS = Object.keys(CODE_FORMATS).filter((format) => form
 /** `{ value }` is the full value to encode, check digit or guards included; else `{ error }`. */
 export function checkBarcode(format, typed) {
   if (!CODE_FORMATS[format]) return { error: `“${format}” is not a format that this app draws.` };
-  if (typed === '') return { error: 'Enter a value.' };
+  if (!typed) return { error: 'Enter a value.' };
   return CODE_FORMATS[format].rule(typed, CODE_FORMATS[format].label);
 }

@@ -34,7 +34,7 @@ export function outlinePath(grid, { outer = [], inner = [] } = {}) {
   const rightArcs = RIGHT_TURN_ARCS.map((arc, heading) => (outer.includes(heading) ? arc : ''));
   const leftArcs = LEFT_TURN_ARCS.map((arc, heading) => (inner.includes(heading) ? arc : ''));
 
-  // A patch starts at its top left corner, reached going up; a hole at its bottom left, going down.
+  // A loop starts heading right, after a right turn from going up or a left turn from going down.
   function trace(start) {
     const isOuterStart = edges[start + stride] & 8;
     let arc = isOuterStart ? rightArcs[3] : leftArcs[1];

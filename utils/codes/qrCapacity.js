@@ -18,7 +18,7 @@ function capacityFor(payload, level) {
 }
 
 /** The strongest level at which `payload` fits, if it fits at all. */
-export const strongestLevelFor = (payload) =>
+const strongestLevelFor = (payload) =>
   Object.keys(EC_LEVELS)
     .reverse()
     .find((level) => byteLength(payload) <= capacityFor(payload, level));

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CONTENT_TYPES, CREATABLE_TYPES, formOf } from '../payloads/contentTypes';
-import { passphraseSchema } from '../payloads/sealed';
+import { isSealed, passphraseSchema } from '../payloads/sealed';
 
 // The QR Editor's form is { type, secret, url: {…}, wifi: {…}, … }. Each type keeps its own
 // fields, so that looking at another type loses nothing.
@@ -12,9 +12,15 @@ const secretSchema = z
     message: 'The two passphrases differ',
   });
 
+function contentOf(text) {
+  if (!text) return { type: CREATABLE_TYPES[0] };
+  // What was encrypted twice is still sealed once it is unlocked.
+  return isSealed(text) ? { type: 'text', values: { text } } : formOf(text);
+}
+
 /** The form for `text` (or an empty one), encrypted if a `passphrase` is given. */
 export function qrFormOf(text, passphrase = '') {
-  const { type, values } = text ? formOf(text) : { type: CREATABLE_TYPES[0] };
+  const { type, values } = contentOf(text);
   const fieldsOf = (id) => (id === type && values) || CONTENT_TYPES[id].emptyFields;
   return {
     type,

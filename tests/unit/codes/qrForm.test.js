@@ -27,6 +27,7 @@ test.each([
   'MECARD:N:Doe,Jane;TEL:555 0100;BDAY:19900101;;',
   'BEGIN:VCARD\nVERSION:2.1\nTEL:ask at the desk\nEND:VCARD',
   'WIFI:T:WPA;S:Shop;P:short;;',
+  'QE1:sealed twice',
 ])('restyling keeps %j exactly', (text) => {
   const source = sourceOf(text);
   expect(textOf(source.form, source)).toBe(text);
