@@ -1,4 +1,5 @@
 import { newId } from '../services/random';
+import { now } from '../utils/records/fields';
 import { describeNote } from '../utils/text/noteText';
 import { notes } from './notes';
 import { showUndoToast } from './overlays';
@@ -8,7 +9,7 @@ export const newNote = ({ pages, sourceDocId }) => ({
   sourceDocId,
   pages: pages.map((page, index) => page.pageNumber ?? index + 1),
   text: '',
-  createdAt: new Date().toISOString(),
+  createdAt: now(),
 });
 
 /** Resolves once the note is on disk. */

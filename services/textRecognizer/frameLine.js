@@ -5,7 +5,7 @@ import { cropPixels } from './pagePixels';
 // In the heights of the detector's box.
 const SEARCH = 0.4;
 const END_MARGIN = 0.15;
-const MIN_INK = 0.5;
+const MIN_INK = 0.75;
 const MAX_INK = 1.25;
 const COLUMNS_PER_HEIGHT = 12;
 const ROWS = 54;

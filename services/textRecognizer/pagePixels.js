@@ -3,7 +3,6 @@ import { loadImage, paintImage, readPixels, withImage } from '../pixels/pixels';
 
 // Both dark and light text on a transparent picture show against it.
 const BACKDROP = '#999999';
-const CUBIC = 0;
 
 /**
  * Decodes a picture once, since Skia would decode a large one again for every crop.
@@ -32,10 +31,7 @@ export function cropPixels(image, box, width, height) {
   const crop = paintImage(width, height, (canvas, { Skia, FilterMode, MipmapMode, TileMode }) => {
     const { Clamp } = TileMode;
     const mipmaps = shrink > 2 ? MipmapMode.Nearest : MipmapMode.None;
-    const shader =
-      CUBIC && shrink < 0.6
-        ? image.makeShaderCubic(Clamp, Clamp, 0, 0.75)
-        : image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps);
+    const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps);
     const paint = Skia.Paint();
     paint.setShader(shader);
     canvas.concat([

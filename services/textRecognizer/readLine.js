@@ -8,24 +8,21 @@ import { placeWords } from '../../utils/text/words';
 import { frameLine } from './frameLine';
 import { cropPixels } from './pagePixels';
 
-// Both readers take strips this high. A width in whole multiples of it ÷ 2 suits the steps of both.
+// Both readers take strips this high. Widths on the grid give each a whole number of steps.
 const HEIGHT = 48;
 const GRID = HEIGHT / 2;
-const QUICK_TRIM = 0;
-const QUICK_STRETCH = 1;
-const ROBUST_TRIM = 0;
-// The robust reader is given about this many pixels for each character, however wide the type.
+// The robust reader drops letters with fewer pixels than this for each, so narrow type is stretched.
 const PIXELS_PER_GLYPH = 21;
-const MIN_STRETCH = 1;
 const MAX_STRETCH = 1.6;
+// In line heights.
 const CONTEXT = 0.25;
 const SAMPLE_LENGTH = 12;
 
 const lengthOf = (box) => widthOf(box) / heightOf(box);
 
-async function read(image, reader, box, { start, end, stretch = 1, trim = 0 }) {
+async function read(image, reader, box, { start, end, stretch = 1 }) {
   const width = Math.max(1, Math.round(((end - start) * HEIGHT * stretch) / GRID)) * GRID;
-  const strip = partOf(box, start / lengthOf(box), end / lengthOf(box), trim, 1 - trim);
+  const strip = partOf(box, start / lengthOf(box), end / lengthOf(box));
   const outputs = await reader.run(await cropPixels(image, strip, width, HEIGHT));
   return readingOf(outputs, reader.alphabet, start, end);
 }
@@ -43,8 +40,7 @@ async function readAgain({ image, models }, box, quick, doubtful) {
   const robust = await read(image, models.robust, box, {
     start: Math.max(0, doubtful.start - CONTEXT),
     end: Math.min(quick.end, doubtful.end + CONTEXT),
-    stretch: Math.max(MIN_STRETCH, Math.min(MAX_STRETCH, wanted)),
-    trim: ROBUST_TRIM,
+    stretch: Math.max(1, Math.min(MAX_STRETCH, wanted)),
   });
   return fuseReadings(doubtful, quick, robust);
 }
@@ -55,8 +51,6 @@ export async function readLine(page, detected) {
   const quick = await read(page.image, page.models.quick, box, {
     start: 0,
     end: lengthOf(box),
-    trim: QUICK_TRIM,
-    stretch: QUICK_STRETCH,
   });
   const found = [];
   for (const stretch of stretchesOf(quick)) {

@@ -10,11 +10,14 @@ import { readLine } from './readLine';
 const FINDING_SHARE = 0.25;
 const MIN_CONFIDENCE = 0.6;
 // Specks, rules and logos are read as a character or two.
-const MIN_LONE_CONFIDENCE = 0.85;
+const MIN_LONE_CONFIDENCE = 0.93;
+const SPECKS = '.,\'"‘’“”`·_';
 const SIDEWAYS_ASPECT = 2.2;
 
 function isText({ words, confidence }) {
-  const isLone = words.flatMap((word) => word.glyphs).length <= 2;
+  const chars = words.flatMap((word) => word.glyphs.map((glyph) => glyph.char));
+  const isLone = chars.length <= 2;
+  if (isLone && chars.every((char) => SPECKS.includes(char))) return false;
   return confidence >= (isLone ? MIN_LONE_CONFIDENCE : MIN_CONFIDENCE);
 }
 

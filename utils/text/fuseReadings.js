@@ -4,12 +4,15 @@ import { logit, mean, sum } from './statistics';
 // The quick reader's say beside the robust one's, at its most confident.
 const QUICK_WEIGHT = 0.6;
 const WEIGHT_POWER = 4;
+// In line heights.
 const SAME_PLACE = 0.6;
 const LEAST_LIKELIHOOD = 1e-9;
+// Both readers miss faint marks more often than they invent them.
+const GLYPH_BONUS = 1;
 // The robust reader learnt mostly from Chinese, and so leaves out spaces.
-const SPACE_BIAS = 2;
-const SPACE_WEIGHT = 1;
-const TIGHT_PUNCTUATION_BIAS = 3;
+const SPACE_BIAS = 3.5;
+// These marks are seldom set apart from their word.
+const TIGHT_PUNCTUATION_BIAS = 4.5;
 
 /** Index pairs of the longest sequence of characters that two readings have in the same places. */
 function sharedGlyphs(first, second) {
@@ -46,7 +49,8 @@ function settle(voices, before, after, { start, end }) {
         return weight * Math.log(likelihood + LEAST_LIKELIHOOD);
       }),
     );
-  const lead = scoreOf(versions[0]) - scoreOf(versions[1]);
+  const extra = versions[0].length - versions[1].length;
+  const lead = scoreOf(versions[0]) - scoreOf(versions[1]) + GLYPH_BONUS * extra;
   const share = 1 / (1 + Math.exp(-Math.abs(lead)));
   return versions[lead > 0 ? 0 : 1].map((glyph) => ({
     ...glyph,
@@ -61,7 +65,7 @@ function isSpaceBetween(voices, left, right) {
       weight * logit(spaceBetween(reading, left.places[k], right.places[k])),
   );
   const isTight = /[.,;!?)”]/.test(right.char) || /[(“]/.test(left.char);
-  return SPACE_WEIGHT * quick + robust + SPACE_BIAS > (isTight ? TIGHT_PUNCTUATION_BIAS : 0);
+  return quick + robust + SPACE_BIAS > (isTight ? TIGHT_PUNCTUATION_BIAS : 0);
 }
 
 /** The words, as lists of glyphs, that the two readers make of one stretch together. */

@@ -49,6 +49,9 @@ function withQuotes(text, isCurly) {
 const LOOK_ALIKES = [
   [/^l(?=[bcdfgmnprstvz]\p{Ll}{2}|l(?:s?$|s?[/,.])|[fnst]$)/u, () => 'I'],
   [/^([("“]?)l(?=ll)/, (_, before) => `${before}I`],
+  [/(\d)[ðøØ]|[ðøØ](?=\d)/g, (_, before = '') => `${before}0`],
+  [/€(?=\p{L})/u, () => 'E'],
+  [/(\p{L})"(?=\p{Ll})/u, (_, before) => `${before}'`],
   [/^ÉI$/, () => 'Él'],
   [/æ?œu|æu/, () => 'œu'],
   [/(\p{Ll}{2})I(?=\p{Ll}{2})/gu, (_, before) => `${before}l`],
@@ -69,7 +72,6 @@ export function spellLines(lines) {
   const curls = glyphs.map((glyph) => glyph.curl).filter((curl) => curl !== undefined);
   const isCurly =
     curls.length > 0 ? mean(curls) > CURLY_ODDS : glyphs.some(({ char }) => /[“”]/.test(char));
-  globalThis.T?.log?.('curl', mean(curls).toFixed(1), curls.length);
 
   const isSpanish = glyphs.some(({ char }) => char === '¿' || char === 'ñ');
   const lookAlikes = isSpanish ? [...LOOK_ALIKES, ...SPANISH_LOOK_ALIKES] : LOOK_ALIKES;
@@ -84,12 +86,16 @@ export function spellLines(lines) {
       withQuotes(word.glyphs.map(charOf).join(''), isCurly),
     );
 
-  return lines.map(({ box, confidence, words }) => {
-    const spelt = words.map((word) => ({
-      text: textOf(word),
-      box: word.box,
-      confidence: Math.min(...word.glyphs.map((glyph) => glyph.confidence)),
-    }));
+  return lines.flatMap(({ box, confidence, words }) => {
+    // A table's rule beside the text is read as a bar.
+    const spelt = words
+      .filter((word) => textOf(word) !== '|')
+      .map((word) => ({
+        text: textOf(word),
+        box: word.box,
+        confidence: Math.min(...word.glyphs.map((glyph) => glyph.confidence)),
+      }));
+    if (spelt.length === 0) return [];
     return { text: spelt.map((word) => word.text).join(' '), box, confidence, words: spelt };
   });
 }
