@@ -2,6 +2,7 @@ import { useState } from 'react';
 import Button from '../../../components/Button';
 import CodePickerSheet from '../../../components/CodePickerSheet';
 import { usePickImages } from '../../../hooks/usePickImages';
+import { codeScene } from '../../../utils/codes/codeScene';
 import OnePdfTool from '../parts/OnePdfTool';
 import StampEditor from './StampEditor';
 
@@ -10,7 +11,6 @@ function CodeStamper(props) {
   const [isChoosing, setChoosing] = useState(false);
 
   async function take(code) {
-    const { codeScene } = await import('../../../utils/codes/codeScene');
     setScene(await codeScene(code));
     setChoosing(false);
   }

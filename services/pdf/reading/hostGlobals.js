@@ -40,7 +40,7 @@ export class PdfTextDecoder {
 
 function copyOf(value, copies) {
   if (typeof value !== 'object' || value === null) return value;
-  if (ArrayBuffer.isView(value) || value instanceof ArrayBuffer) return value;
+  if (value.byteLength !== undefined) return value;
   if (Array.isArray(value)) return value.map((item) => copyOf(item, copies));
   if (value instanceof Map) return new Map(copyOf([...value], copies));
   if (value instanceof Set) return new Set(copyOf([...value], copies));

@@ -1,0 +1,120 @@
+import { newPdf } from '../../services/export/sceneToPdf';
+import { shapeLine } from '../../services/fonts/shapeLine';
+import { drawRun } from '../../services/pdf/embedFont';
+import { addImage, merge, pageCount, split } from '../../services/pdf/pdfEngine';
+import { codeScene } from '../../utils/codes/codeScene';
+import { pathNode, rectPath } from '../../utils/scene/nodes';
+import { colorsOf, onDisk, pictureOf, textOf } from '../support/pdfFiles';
+import * as programs from '../support/pdfPrograms';
+import * as samples from '../support/samplePdfs';
+
+const BOTTOM_RIGHT = { x: 0.6, y: 0.6, width: 0.4, height: 0.4 };
+
+async function checked({ bytes }) {
+  const path = await onDisk(bytes);
+  programs.qpdfCheck(path);
+  return path;
+}
+
+const look = (path, page) => programs.popplerPicture(path, page, 72).toString('base64');
+
+test('merged and split pages look exactly as they did, with forms, notes and hidden layers', async () => {
+  const files = [
+    samples.filledForm('Ada'),
+    samples.layeredPdf(),
+    samples.filledForm('Grace'),
+    samples.linkedPdf('L'),
+    samples.turnedPdf(),
+  ];
+  const paths = await Promise.all(files.map((file) => onDisk(file)));
+  const before = paths.flatMap((path) =>
+    programs.popplerText(path).map((_, index) => look(path, index + 1)),
+  );
+  const merged = await checked(await merge(paths));
+  expect(before.map((_, index) => look(merged, index + 1))).toEqual(before);
+
+  const parts = await split(
+    merged,
+    before.map((_, index) => ({ first: index + 1, last: index + 1 })),
+  );
+  const after = [];
+  for (const part of parts) after.push(look(await checked(part), 1));
+  expect(after).toEqual(before);
+});
+
+describe.each([1, 2, 3, 4])('turned and cropped page %i', (page) => {
+  const stamped = async (scene) =>
+    checked(await addImage(await onDisk(samples.turnedPdf()), page, BOTTOM_RIGHT, scene));
+
+  test('a code stamped on it scans, and is no picture', async () => {
+    const path = await stamped(await codeScene({ format: 'qr', payload: 'https://example.com/a' }));
+    expect(programs.zbarText(programs.popplerPicture(path, page))).toBe('https://example.com/a');
+    expect(programs.popplerImages(path)).toEqual([]);
+  });
+
+  test('a stamp is upright, at the bottom right as viewed', async () => {
+    const [width, height] = page % 2 === 1 ? [320, 450] : [450, 320];
+    const nodes = [
+      pathNode(rectPath(0, 0, width, height), { fill: '#0000FF' }),
+      pathNode(rectPath(0, 0, width / 2, height / 2), { fill: '#FF0000' }),
+    ];
+    const picture = await colorsOf(
+      programs.popplerPicture(await stamped({ width, height, nodes }), page, 72),
+    );
+    const at = (x, y) => picture.at(Math.round(x * width), Math.round(y * height)).join();
+    expect([
+      at(0.58, 0.58),
+      at(0.62, 0.62),
+      at(0.98, 0.62),
+      at(0.62, 0.98),
+      at(0.98, 0.98),
+    ]).toEqual(['255,255,255', '255,0,0', '0,0,255', '0,0,255', '0,0,255']);
+  });
+});
+
+describe('protected files', () => {
+  const encrypted = async (password) =>
+    onDisk(programs.qpdfEncrypted(await onDisk(samples.labelledPdf('Locked', 1)), password));
+  const changes = (path) => [
+    () => pageCount(path, { toChange: true }),
+    () => merge([path, path]),
+    () => split(path, [{ first: 1, last: 1 }]),
+    () => addImage(path, 1, BOTTOM_RIGHT, { width: 1, height: 1, nodes: [] }),
+  ];
+  const refusal = (words) => ({ code: 'protected', message: expect.stringContaining(words) });
+
+  // pdf-lib warns of each encrypted object that it cannot parse.
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+
+  test('one that needs a password is refused everywhere', async () => {
+    const path = await encrypted('secret');
+    for (const call of [() => pageCount(path), () => textOf(path, 1), ...changes(path)]) {
+      await expect(call()).rejects.toMatchObject(refusal('password'));
+    }
+  });
+
+  test('one that is locked against changes is read, but not changed', async () => {
+    const path = await encrypted('');
+    expect(await textOf(path, 1)).toBe('Locked page 1');
+    expect(await colorsOf(await pictureOf(path, 1, { size: { width: 100 } }))).toMatchObject({
+      height: 150,
+    });
+    for (const call of changes(path)) {
+      await expect(call()).rejects.toMatchObject(refusal('locked against changes'));
+    }
+  });
+});
+
+test('text in an embedded font is drawn and copied as it was typed', async () => {
+  const typed = 'Łódź Чай office (₹5) किताब';
+  const doc = await newPdf();
+  const page = doc.addPage([400, 100]);
+  for (const run of (await shapeLine(typed)).runs) {
+    drawRun(page, run, { x: 10 + run.x * 20, y: 40, size: 20, color: '#000000' });
+  }
+  const bytes = await doc.save();
+  const path = await checked({ bytes });
+  expect(programs.popplerText(path)).toEqual([typed]);
+  expect((await colorsOf(programs.popplerPicture(path, 1))).data.includes(0)).toBe(true);
+  expect(bytes.length).toBeLessThan(15_000);
+});

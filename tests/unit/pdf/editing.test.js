@@ -1,0 +1,278 @@
+import { truncate } from 'node:fs/promises';
+import fc from 'fast-check';
+import { PDFDocument, PDFName, PDFRawStream, decodePDFRawStream } from 'pdf-lib';
+import { readBytes } from '../../../services/files/files';
+import { imagesToPdf } from '../../../services/pdf/imagesToPdf';
+import { addImage, merge, pageCount, split } from '../../../services/pdf/pdfEngine';
+import { openPicked } from '../../../services/pdf/pickedPdfs';
+import { parseRanges } from '../../../utils/pdf/parseRanges';
+import { pathNode, rectPath } from '../../../utils/scene/nodes';
+import { colorsOf, onDisk, pictureOf, textOf } from '../../support/pdfFiles';
+import * as samples from '../../support/samplePdfs';
+
+const name = PDFName.of;
+const BOX = {
+  width: 10,
+  height: 10,
+  nodes: [pathNode(rectPath(0, 0, 10, 10), { fill: '#FF0000' })],
+};
+const CORNER = { x: 0.8, y: 0.8, width: 0.2, height: 0.2 };
+
+const splitBy = async (bytes, typed) => split(await onDisk(bytes), parseRanges(typed, 99).ranges);
+const mergeOf = async (...files) => merge(await Promise.all(files.map((file) => onDisk(file))));
+
+async function objectsIn(bytes) {
+  const { context } = await PDFDocument.load(bytes);
+  return context.enumerateIndirectObjects().map(([, object]) => object);
+}
+
+const imagesIn = async (bytes) =>
+  (await objectsIn(bytes)).filter(
+    (object) => object.dict?.get?.(name('Subtype')) === name('Image'),
+  );
+
+/** Every object of a file, reachable or not, with its streams unpacked. */
+async function everythingIn(bytes) {
+  const unpacked = (stream) => Buffer.from(decodePDFRawStream(stream).decode()).toString('latin1');
+  const written = (object) =>
+    object instanceof PDFRawStream ? object.dict + unpacked(object) : `${object}`;
+  return (await objectsIn(bytes)).map(written).join('\n');
+}
+
+/** As pdf-lib writes text in a content stream. */
+const drawn = (text) => Buffer.from(text).toString('hex').toUpperCase();
+
+describe('merging', () => {
+  test('two copies of one form keep their own values', async () => {
+    const { bytes } = await mergeOf(samples.filledForm('Ada'), samples.filledForm('Grace'));
+    const fields = (await PDFDocument.load(bytes)).getForm().getFields();
+    expect(Object.fromEntries(fields.map((field) => [field.getName(), field.getText()]))).toEqual({
+      'person.name': 'Ada',
+      'person.salary': '1000',
+      'person_2.name': 'Grace',
+      'person_2.salary': '1000',
+    });
+  });
+
+  test('links stay within the file they came from, and notes are kept', async () => {
+    const { bytes } = await mergeOf(samples.linkedPdf('A'), samples.linkedPdf('B'));
+    const pages = (await PDFDocument.load(bytes)).getPages();
+    const [named, direct] = [0, 1].map((index) => pages[3].node.Annots().lookup(index));
+    expect(named.lookup(name('A')).lookup(name('D')).get(0)).toBe(pages[4].ref);
+    expect(direct.lookup(name('Dest')).get(0)).toBe(pages[5].ref);
+    expect(`${pages[5].node.Annots().lookup(0)}`).toContain('Private note');
+  });
+
+  test('a cancel stops it', async () => {
+    const path = await onDisk(samples.labelledPdf('A', 3));
+    const controller = new AbortController();
+    const task = {
+      signal: controller.signal,
+      onProgress: (share) => share > 0.3 && controller.abort(),
+    };
+    await expect(merge([path, path], task)).rejects.toMatchObject({ code: 'cancelled' });
+  });
+});
+
+describe('splitting', () => {
+  test('each file holds its pages, and the text of no other', async () => {
+    const source = await samples.labelledPdf('A', 6);
+    const page = fc.integer({ min: 1, max: 6 });
+    await fc.assert(
+      fc.asyncProperty(page, page, async (a, b) => {
+        const [first, last] = [Math.min(a, b), Math.max(a, b)];
+        const [part] = await splitBy(source, `${first}-${last}`);
+        const everything = await everythingIn(part.bytes);
+        const found = [1, 2, 3, 4, 5, 6].filter((n) => everything.includes(drawn(`A page ${n}`)));
+        expect(found).toEqual(Array.from({ length: part.pageCount }, (_, index) => first + index));
+        expect(part.pageCount).toBe(last - first + 1);
+      }),
+      { numRuns: 20 },
+    );
+  });
+
+  test('a link to a page left out brings nothing of that page', async () => {
+    const [{ bytes }] = await splitBy(samples.linkedPdf('A'), '1-2');
+    const everything = await everythingIn(bytes);
+    expect(everything).toContain(drawn('A page 2'));
+    expect(everything).not.toContain(drawn('A page 3'));
+    expect(everything).not.toContain('Private note');
+    expect(everything.match(/\/Link/g)).toHaveLength(1);
+  });
+
+  test('a form keeps the values on its pages, and none from the others', async () => {
+    const [{ bytes }] = await splitBy(samples.filledForm('Ada', '987654'), '1');
+    const fields = (await PDFDocument.load(bytes)).getForm().getFields();
+    expect(fields.map((field) => field.getText())).toEqual(['Ada']);
+    expect(await everythingIn(bytes)).not.toContain(drawn('987654'));
+  });
+
+  test.each([
+    ['directly', (n) => `/Photo${n} Do`],
+    ['through a form that shares the list', (n) => `/Sharing${n} Do`],
+    ['through a form with no list of its own', (n) => `/Borrowing${n} Do`],
+  ])(
+    'of five photo pages that share resources and draw %s, page 2 keeps one image',
+    async (_, draw) => {
+      const numbers = [1, 2, 3, 4, 5];
+      const source = samples.drawnPdf(numbers.map(draw), async (doc) => {
+        const XObject = doc.context.obj({});
+        for (const n of numbers) {
+          const form = (Resources) =>
+            doc.context.register(
+              doc.context.stream(`/Photo${n} Do`, {
+                Subtype: 'Form',
+                BBox: [0, 0, 1, 1],
+                Resources,
+              }),
+            );
+          XObject.set(
+            name(`Photo${n}`),
+            await samples.embedJpeg(doc, await samples.flatJpeg(10 * n, 8)),
+          );
+          XObject.set(name(`Sharing${n}`), form({ XObject }));
+          XObject.set(name(`Borrowing${n}`), form(undefined));
+        }
+        return { XObject };
+      });
+      const [{ bytes }] = await splitBy(source, '2');
+      const widths = (await imagesIn(bytes)).map(({ dict }) => dict.get(name('Width')).asNumber());
+      expect(widths).toEqual([20]);
+    },
+  );
+});
+
+test('a stamp marks one page of a new file, even where pages share their contents', async () => {
+  const source = await samples.labelledPdf('A', 2, ({ context }, [first, second]) => {
+    const shared = context.register(first.node.Contents());
+    [first, second].forEach(({ node }) => node.set(name('Contents'), shared));
+  });
+  const path = await onDisk(source);
+  const stamped = await onDisk((await addImage(path, 2, CORNER, BOX)).bytes);
+  const cornerOf = async (page) =>
+    (await colorsOf(await pictureOf(stamped, page, { size: { width: 100 } }))).at(90, 135);
+  expect([await cornerOf(1), await cornerOf(2)]).toEqual([
+    [255, 255, 255],
+    [255, 0, 0],
+  ]);
+  expect(await readBytes(path)).toEqual(source);
+});
+
+describe('images to PDF', () => {
+  const photo = async (width, height) => ({
+    uri: await onDisk(samples.flatJpeg(width, height), 'jpg'),
+    width,
+    height,
+  });
+
+  test('a 3000 × 4000 photo fills the width of an A4 page, unstretched', async () => {
+    const bytes = await imagesToPdf([await photo(3000, 4000), await photo(40, 30)], {
+      pageSize: 'a4',
+    });
+    const sizes = (await PDFDocument.load(bytes)).getPages().map((page) => page.getSize());
+    expect(sizes).toEqual([
+      { width: 595, height: 842 },
+      { width: 842, height: 595 },
+    ]);
+    const { at } = await colorsOf(
+      await pictureOf(await onDisk(bytes), 1, { size: { width: 595 } }),
+    );
+    const edges = [at(1, 22), at(1, 27), at(593, 815), at(593, 820)];
+    expect(edges.map(([red]) => red)).toEqual([255, 128, 128, 255]);
+  });
+
+  test('70 photos make 70 pages in order', async () => {
+    const widths = Array.from({ length: 70 }, (_, index) => index + 10);
+    const bytes = await imagesToPdf(await Promise.all(widths.map((width) => photo(width, 100))), {
+      pageSize: 'letter',
+    });
+    const pages = (await PDFDocument.load(bytes)).getPages();
+    const widthOn = ({ node }) => {
+      const pictures = node.Resources().lookup(name('XObject'));
+      return pictures.lookup(pictures.keys()[0]).dict.get(name('Width')).asNumber();
+    };
+    expect(pages.map(widthOn)).toEqual(widths);
+    expect(pages[69].getSize()).toEqual({ width: 612, height: 792 });
+  });
+
+  test('recognised words can be found where they lie, and draw nothing', async () => {
+    const box = (x, width) => [
+      [x, 40],
+      [x + width, 40],
+      [x + width, 60],
+      [x, 60],
+    ];
+    const words = [
+      { text: 'Łódź', box: box(30, 90) },
+      { text: '(€5\\)', box: box(180, 90) },
+    ];
+    const blocks = [{ lines: [{ box: box(30, 240), words }] }];
+    const image = await photo(300, 400);
+    const [searchable, plain] = [
+      await onDisk(imagesToPdf([{ ...image, blocks }])),
+      await onDisk(imagesToPdf([image])),
+    ];
+    expect(await textOf(searchable, 1)).toBe('Łódź (€5\\)');
+    expect(await textOf(searchable, 1, { x: 0.5, y: 0.1, width: 0.5, height: 0.1 })).toBe('(€5\\)');
+    const size = { width: 200 };
+    expect(await pictureOf(searchable, 1, { size })).toEqual(await pictureOf(plain, 1, { size }));
+  });
+});
+
+describe('files that cannot be used', () => {
+  const whole = () => samples.labelledPdf('A', 3);
+
+  test.each([
+    ['empty', async () => new Uint8Array(0)],
+    ['not a PDF', async () => Buffer.from('Dear reader, %%EOF')],
+    ['a header only', async () => Buffer.from('%PDF-1.7\n')],
+    ['a header and an ending only', async () => Buffer.from('%PDF-1.7\n%%EOF\n')],
+    ['cut in half', async () => (await whole()).slice(0, 700)],
+    [
+      'cut within an update',
+      async () => Buffer.concat([await whole(), Buffer.from('\n9 0 obj\n<<')]),
+    ],
+    ['without pages', async () => (await PDFDocument.create()).save({ addDefaultPage: false })],
+  ])('%s is unreadable to every call', async (_, make) => {
+    const path = await onDisk(make());
+    const calls = [
+      () => pageCount(path),
+      () => textOf(path, 1),
+      async () => merge([await onDisk(whole()), path]),
+      () => split(path, [{ first: 1, last: 1 }]),
+      () => addImage(path, 1, CORNER, BOX),
+    ];
+    for (const call of calls) {
+      await expect(call()).rejects.toMatchObject({
+        code: 'unreadable',
+        message: "This PDF can't be opened",
+      });
+    }
+  });
+
+  test('padding after the end is no damage', async () => {
+    const path = await onDisk(Buffer.concat([await whole(), Buffer.alloc(3000)]));
+    expect((await merge([path, path])).pageCount).toBe(6);
+  });
+
+  test('a file, or a merge, past 200 MB is refused by name of the limit', async () => {
+    const path = await onDisk(whole());
+    await truncate(path, 150e6);
+    await expect(merge([path, path])).rejects.toThrow(
+      'Together these PDFs are 300 MB. The limit is 200 MB.',
+    );
+    await truncate(path, 201e6);
+    await expect(pageCount(path)).rejects.toThrow('This PDF is 201 MB. The limit is 200 MB.');
+  });
+
+  test('one bad file among those picked does not cost the others', async () => {
+    const picked = [
+      { name: 'Bad.pdf', location: await onDisk(Buffer.from('nothing')) },
+      { name: 'Good.PDF', location: await onDisk(whole()) },
+    ];
+    const { sources, refused } = await openPicked(picked, { toChange: true });
+    expect(refused).toMatchObject([{ name: 'Bad.pdf', error: { code: 'unreadable' } }]);
+    expect(sources).toMatchObject([{ name: 'Good', pageCount: 3 }]);
+    expect(await textOf(sources[0].location, 3)).toBe('A page 3');
+  });
+});
