@@ -29,3 +29,6 @@ export const FALLBACK_FONTS = [
 
 /** Text that no bundled font has is drawn by the system into a picture. Lengths are in ems. */
 export const SYSTEM_TEXT = { pixelsPerEm: 160, maxPixels: 4096, ascent: 1.1, height: 1.5 };
+
+/** How many shaped words are kept for the next edit. */
+export const REMEMBERED_WORDS = 4000;

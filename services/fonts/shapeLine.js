@@ -1,4 +1,5 @@
-import { DEFAULT_FONT, FALLBACK_FONTS } from '../../constants/fonts';
+import { DEFAULT_FONT, FALLBACK_FONTS, REMEMBERED_WORDS } from '../../constants/fonts';
+import { recentResults } from '../../utils/codes/recentResults';
 import { once } from '../../utils/once';
 import { clustersOf, fontCovers, tidyText } from '../../utils/typesetting/clusters';
 import { shapeRun } from '../../utils/typesetting/shapeRun';
@@ -52,20 +53,30 @@ export async function shapeLine(text, style = {}) {
   return { width, runs };
 }
 
+const wordWidth = recentResults(REMEMBERED_WORDS);
+
+/** A line's width in ems, added up from its words, which is far quicker than shaping it. */
+export async function measureLine(line, { font, bold = false, letterSpacing = 0 }) {
+  // Spaces stay with the word before them, whose font they take.
+  const words = line.match(/[^ ]+ *| +/g) ?? [];
+  let width = 0;
+  for (const word of words) {
+    const known = wordWidth(`${font} ${bold} ${letterSpacing} ${word}`, () => ({}));
+    known.width ??= (await shapeLine(word, { font, bold, letterSpacing })).width;
+    width += known.width;
+  }
+  return width + letterSpacing * Math.max(0, words.length - 1);
+}
+
 /** Shapes text into lines, breaking at newlines and to keep within `maxWidth` ems. */
 export async function shapeLines(text, { maxWidth = Infinity, ...style } = {}) {
   const { directionOf } = await loadBidi();
+  const measure = (line) => measureLine(line, style);
   const lines = [];
   for (const paragraph of tidyText(text).split('\n')) {
     const direction = directionOf(paragraph);
-    const shaped = new Map();
-    const shape = (line) => {
-      if (!shaped.has(line)) shaped.set(line, shapeLine(line, { ...style, direction }));
-      return shaped.get(line);
-    };
-    const measure = async (line) => (await shape(line)).width;
     for (const line of await wrapParagraph(paragraph, maxWidth, measure)) {
-      lines.push(await shape(line));
+      lines.push(await shapeLine(line, { ...style, direction }));
     }
   }
   return lines;
