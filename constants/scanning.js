@@ -10,3 +10,17 @@ export const CAMERA_RESTART_MS = 2000;
 /** Zoom is a share of the camera's range, whose far end is too grainy to read a code. */
 export const MAX_ZOOM = 0.6;
 export const ZOOM_STEP = 0.15;
+
+/** The long sides, in pixels, at which a picture is searched before its full size. */
+export const FIRST_LOOK_PX = 960;
+export const SECOND_LOOK_PX = 2000;
+
+/** At full size a picture is searched in overlapping tiles, so that the search can be cancelled. */
+export const TILE_PX = 1400;
+export const TILE_OVERLAP_PX = 300;
+
+/** A barcode in a picture is believed when this many scan lines agree on it… */
+export const LINES_TO_TRUST = 4;
+
+/** …and when they are this many times those of any other value read in the same place. */
+export const LEAD_OVER_RIVAL = 3;

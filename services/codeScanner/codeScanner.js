@@ -1,17 +1,29 @@
-import { loadImage, paintImage, readPixels, withImage } from '../pixels/pixels';
+import { inReadingOrder, trustedCodes, withReading } from '../../utils/scanning/foundCodes';
+import { checkpoint } from '../../utils/tasks';
+import { loadImage, withImage } from '../pixels/pixels';
+import { searchSteps } from './searchSteps';
 import { readSymbols } from './zxing';
 
 const ONE_QUICK_TRY = { tryRotate: false, tryInvert: false, tryDownscale: false };
 
-/** `[{ format, text, corners }]` for every code in an image. */
-export const decodeAll = (location) =>
+// How many steps there are is not known at the start, so each covers a share of what is left.
+const SHARE_OF_A_STEP = 0.12;
+
+/**
+ * `[{ format, text, corners }]` for the codes in an image, in reading order. The search stops at
+ * the first step that finds any, unless it `isThorough`.
+ */
+export const decodeAll = (location, task, { isThorough = false } = {}) =>
   withImage(loadImage(location), async (image) => {
-    const flat = paintImage(image.width(), image.height(), (canvas, { Skia }) => {
-      canvas.clear(Skia.Color('white'));
-      canvas.drawImage(image, 0, 0);
-    });
-    const codes = await readSymbols(await withImage(flat, readPixels));
-    return codes.map(({ format, text, corners }) => ({ format, text, corners }));
+    let readings = [];
+    let progress = 0;
+    for (const step of searchSteps(image)) {
+      await checkpoint(task, progress, progress > 0 ? 'Looking closer' : undefined);
+      readings = (await step()).reduce(withReading, readings);
+      if (!isThorough && trustedCodes(readings).length > 0) break;
+      progress += (1 - progress) * SHARE_OF_A_STEP;
+    }
+    return inReadingOrder(trustedCodes(readings)).map(({ support, ...code }) => code);
   });
 
 /** The first code in an image, or null. */

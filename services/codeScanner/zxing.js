@@ -40,13 +40,13 @@ function formatOf({ format, symbology }) {
 function toCode(result) {
   const format = formatOf(result);
   // zxing expands a UPC-E to 13 digits and keeps the printed ones aside.
-  const text = format === 'upce' && result.isValid ? JSON.parse(result.extra).UPCE : result.text;
+  const text = format === 'upce' ? JSON.parse(result.extra).UPCE : result.text;
   const { topLeft, topRight, bottomRight, bottomLeft } = result.position;
   return {
     ...canonicalCode({ format, text }),
     corners: [topLeft, topRight, bottomRight, bottomLeft].map(({ x, y }) => [x, y]),
-    isValid: result.isValid,
-    lineCount: result.lineCount,
+    // How many scan lines agree. A two-dimensional code has none: it corrects its own errors.
+    support: result.lineCount || Infinity,
   };
 }
 
