@@ -1,0 +1,28 @@
+import { expect } from './app';
+
+export async function openEditor(app, kind) {
+  await app.open('/create');
+  await app.tap(kind);
+}
+
+/** A choice inside the group with that label, such as a swatch of one colour field. */
+export const choiceIn = (page, group, name) =>
+  page
+    .getByRole('radiogroup', { name: group, exact: true })
+    .getByRole('radio', { name, exact: true })
+    .filter({ visible: true });
+
+/** The editor's verdict, with the cause or content under it. */
+export const statusOf = (page) => page.getByRole('status').filter({ visible: true }).first();
+
+export const previewOf = (app) => app.button('Enlarge the preview').locator('svg');
+
+/** From an editor or a code's detail: exports in the default format, and comes back. */
+export async function exportFile(app, format) {
+  await app.tap('Export');
+  if (format) await app.option(format).click();
+  const file = await app.download('Save to files');
+  await app.tap('Close');
+  await expect(app.heading('Export')).toBeHidden();
+  return file;
+}
