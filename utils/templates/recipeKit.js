@@ -21,7 +21,6 @@ function textParts([kicker, title, note, action], voice, c) {
   return {
     text,
     label,
-    heading,
     lines: note.split('\n'),
     kicker: (box, color = c.accent, options) =>
       label(kicker.toUpperCase(), box, box[3] * 0.7, color, { letterSpacing: 0.16, ...options }),

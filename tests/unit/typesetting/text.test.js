@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { DESIGN_FONTS } from '../../../constants/fonts';
 import { loadFace } from '../../../services/fonts/fonts';
-import { shapeLine, shapeLines } from '../../../services/fonts/shapeLine';
+import { measureLine, shapeLine, shapeLines } from '../../../services/fonts/shapeLine';
 import { textScene } from '../../../services/fonts/textScene';
 import { clustersOf } from '../../../utils/typesetting/clusters';
 
@@ -58,6 +58,14 @@ test('what no bundled font has becomes a picture in its place in the line', asyn
   expect(nodes[1].x).toBeGreaterThan(40);
   expect(nodes[1].x + nodes[1].width).toBeLessThan(width - 40);
 });
+
+test.each(['Scan to pay', 'مرحبا بالعالم ok', 'Tea 茶 Ωμέγα now'])(
+  'the quick measure of %s is its shaped width',
+  async (text) => {
+    const style = { font: 'oswald', letterSpacing: 0 };
+    expect(await measureLine(text, style)).toBeCloseTo((await shapeLine(text, style)).width);
+  },
+);
 
 test('a family, a flag and a toned hand are each one character', () => {
   expect(clustersOf('👩‍👩‍👧🇫🇷👍🏽')).toHaveLength(3);

@@ -112,7 +112,6 @@ export const sunburst = {
 export const orbit = {
   size: STORY,
   draw: ({ c, art, kicker, title, note, action, card }) => [
-    disc([540, 1230, 1500], null, edge(c.soft, 6)),
     disc([540, 1230, 1040], c.accent, { gradient: { from: c.accent, to: c.pop, angle: 60 } }),
     kicker([90, 170, 900, 50], c.accent, LEFT),
     title([84, 240, 910, 330], 170, c.ink, LEFT),
