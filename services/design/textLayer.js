@@ -1,6 +1,8 @@
 import { translation } from '../../utils/scene/matrix';
 import { groupNode } from '../../utils/scene/nodes';
-import { shapeLines } from '../fonts/shapeLine';
+import { tidyText } from '../../utils/typesetting/clusters';
+import { wrapParagraph } from '../../utils/typesetting/wrapParagraph';
+import { measureLine } from '../fonts/shapeLine';
 import { textScene } from '../fonts/textScene';
 
 const SHARES = { left: 0, top: 0, center: 0.5, middle: 0.5, right: 1, bottom: 1 };
@@ -11,28 +13,33 @@ const SMALLEST_WHOLE_WORD = 0.4;
 
 const outlineEms = ({ outline }) => 2 * (outline?.width ?? 0);
 
-function linesOf(text, { font, bold, letterSpacing }, maxWidth) {
-  return shapeLines(text, { font, bold, letterSpacing, maxWidth });
+const paragraphsOf = ({ text }) => tidyText(text).split('\n');
+
+/** The font size at which the widest of these pieces of text spans the box. */
+async function sizeToSpan(pieces, { w, props }) {
+  let widest = 0.1;
+  for (const piece of pieces) widest = Math.max(widest, await measureLine(piece, props));
+  return w / (widest + outlineEms(props));
 }
 
-const sizeToSpan = (lines, { w, props }) =>
-  w / (Math.max(0.1, ...lines.map((line) => line.width)) + outlineEms(props));
-
 async function heightAt(size, { w, props }) {
-  const lines = await linesOf(props.text, props, w / size - outlineEms(props));
-  return lines.length * props.lineHeight * size;
+  const measure = (line) => measureLine(line, props);
+  let lines = 0;
+  for (const paragraph of paragraphsOf(props)) {
+    lines += (await wrapParagraph(paragraph, w / size - outlineEms(props), measure)).length;
+  }
+  return lines * props.lineHeight * size;
 }
 
 /** The largest font size, up to the layer's own, at which its text wraps inside its box. */
 async function fittedSize(layer) {
   const { h, props } = layer;
-  const lines = await linesOf(props.text, props);
+  const lines = paragraphsOf(props);
   const tallest = Math.min(props.size, h / (lines.length * props.lineHeight));
-  let fits = Math.min(tallest, sizeToSpan(lines, layer));
+  let fits = Math.min(tallest, await sizeToSpan(lines, layer));
   if (fits === tallest) return fits;
 
-  const words = await linesOf(props.text.replace(/ +/g, '\n').replace(/-/g, '-\n'), props);
-  const wordSize = sizeToSpan(words, layer);
+  const wordSize = await sizeToSpan(lines.join(' ').split(' '), layer);
   let tooLarge = wordSize < tallest * SMALLEST_WHOLE_WORD ? tallest : Math.min(tallest, wordSize);
   if ((await heightAt(tooLarge, layer)) <= h * 1.001) return tooLarge;
 

@@ -87,20 +87,18 @@ const shapeProps = z.object({
  * hold lengths, for a layer that has been scaled.
  */
 export const LAYER_TYPES = {
-  qr: { label: 'QR code', icon: 'qr-code-outline', props: qrProps, isCode: true },
-  barcode: { label: 'Barcode', icon: 'barcode-outline', props: barcodeProps, isCode: true },
-  image: { label: 'Image', icon: 'image-outline', props: imageProps, stretches: true },
+  qr: { label: 'QR code', props: qrProps, isCode: true },
+  barcode: { label: 'Barcode', props: barcodeProps, isCode: true },
+  image: { label: 'Image', props: imageProps, stretches: true },
   text: {
     label: 'Text',
-    icon: 'text-outline',
     props: textProps,
     stretches: true,
     scaleProps: ({ size }, factor) => ({ size: size * factor }),
   },
-  sticker: { label: 'Sticker', icon: 'happy-outline', props: stickerProps },
+  sticker: { label: 'Sticker', props: stickerProps },
   shape: {
     label: 'Shape',
-    icon: 'shapes-outline',
     props: shapeProps,
     stretches: true,
     scaleProps: ({ radius, stroke }, factor) => ({

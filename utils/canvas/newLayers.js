@@ -1,6 +1,7 @@
 import { BLACK, inkOn } from '../colors/colors';
 import { layerSchema } from './canvasSchema';
-import { centerOf, centeredAt, distance, layerAt, plus } from './geometry';
+import { clearestPlace } from './clearestPlace';
+import { centerOf, centeredAt, layerAt } from './geometry';
 import { SHAPES } from './shapes';
 
 const NEW_SHAPE_COLOR = '#007AFF';
@@ -24,7 +25,8 @@ function inkAt(canvas, point) {
   return inkOn(behind);
 }
 
-// Each gives a new layer's size and props, from what the user chose and where it will go.
+// Each gives a new layer's size and props, from what the user chose. One that `isInked`
+// takes a colour that shows where it lands.
 const STARTS = {
   qr: ({ payload, style }, canvas) => ({
     ...boxOf({ width: 1, height: 1 }, canvas, 0.5),
@@ -35,15 +37,14 @@ const STARTS = {
     props: { format, payload, style },
   }),
   image: ({ photo }, canvas) => ({ ...boxOf(photo, canvas, 0.7), props: { photo } }),
-  text({ text }, canvas, center) {
+  text({ text }, canvas) {
     const size = Math.round(shorterSide(canvas) / 11);
-    const props = { text, size, bold: true, color: inkAt(canvas, center), autoHeight: true };
-    return { w: canvas.width * 0.8, h: size * 1.2, props };
+    const props = { text, size, bold: true, autoHeight: true };
+    return { w: canvas.width * 0.8, h: size * 1.2, props, isInked: true };
   },
-  sticker({ stickerId, recolorable, photo }, canvas, center) {
-    const color = recolorable ? inkAt(canvas, center) : undefined;
-    const props = photo ? { photo, cutout: 'ellipse' } : { stickerId, color };
-    return { ...boxOf({ width: 1, height: 1 }, canvas, 0.28), props };
+  sticker({ stickerId, recolorable, photo }, canvas) {
+    const props = photo ? { photo, cutout: 'ellipse' } : { stickerId };
+    return { ...boxOf({ width: 1, height: 1 }, canvas, 0.28), props, isInked: recolorable };
   },
   shape({ shape }, canvas) {
     const size = { width: SHAPES[shape].aspect ?? 1, height: 1 };
@@ -52,25 +53,12 @@ const STARTS = {
   },
 };
 
-/** The middle of the canvas, or a step down from it where layers of that type already sit. */
-function freeCenter(canvas, type) {
-  const step = shorterSide(canvas) / 16;
-  const middle = [canvas.width / 2, canvas.height / 2];
-  const taken = canvas.layers.filter((layer) => layer.type === type).map(centerOf);
-  const places = [0, 1, 2, 3, 4, 5].map((n) =>
-    plus(middle, [type === 'text' ? 0 : n * step, n * step]),
-  );
-  return (
-    places.find((place) => taken.every((other) => distance(place, other) > step / 2)) ?? middle
-  );
-}
-
 /** A layer of a sensible size for the canvas. See `STARTS` for each type's `content`. */
 export function newLayer(canvas, { id, type, ...content }) {
-  const center = freeCenter(canvas, type);
-  return layerSchema.parse(
-    centeredAt({ id, type, ...STARTS[type](content, canvas, center) }, center),
-  );
+  const { isInked, props, ...size } = STARTS[type](content, canvas);
+  const center = clearestPlace(canvas, size);
+  const ink = isInked && { color: inkAt(canvas, center) };
+  return layerSchema.parse(centeredAt({ id, type, ...size, props: { ...props, ...ink } }, center));
 }
 
 /** Gives the box the proportions of `{ width, height }`, keeping its centre and its area. */

@@ -19,6 +19,11 @@ export default function CanvasPanel() {
 
   return (
     <>
+      <Row
+        title="Size"
+        value={`${canvas.width} × ${canvas.height}`}
+        onPress={() => setResizing(true)}
+      />
       <PaintFields
         label="Background"
         clearLabel="Transparent"
@@ -28,11 +33,6 @@ export default function CanvasPanel() {
         onColor={(background) => setCanvasFields({ background })}
         onGradient={(gradient) => setCanvasFields({ gradient })}
         onClear={(transparent) => setCanvasFields({ transparent })}
-      />
-      <Row
-        title="Size"
-        value={`${canvas.width} × ${canvas.height}`}
-        onPress={() => setResizing(true)}
       />
       <Sheet
         visible={isResizing}

@@ -1,6 +1,6 @@
-import ColorField from '../../../components/ColorField';
 import { setProps } from '../../../stores/layerActions';
 import { inkOn } from '../../../utils/colors/colors';
+import DesignColorField from './DesignColorField';
 import EdgeFields from './EdgeFields';
 import { percent } from './formats';
 
@@ -9,7 +9,7 @@ export default function ColorPanel({ layer: { id, type, props } }) {
   const isText = type === 'text';
   return (
     <>
-      <ColorField
+      <DesignColorField
         label={isText ? 'Letters' : 'Icon'}
         value={props.color}
         onChange={(color) => setProps(id, { color })}

@@ -1,5 +1,5 @@
-import ColorField from '../../../components/ColorField';
 import SliderField from '../../../components/SliderField';
+import DesignColorField from './DesignColorField';
 
 /** A text's outline or a shape's border: `{ color, width }`, where a width of 0 is none. */
 export default function EdgeFields({ label, value, firstColor, format, onChange, ...range }) {
@@ -15,7 +15,7 @@ export default function EdgeFields({ label, value, firstColor, format, onChange,
         {...range}
       />
       {edge.width > 0 ? (
-        <ColorField
+        <DesignColorField
           label={`${label} colour`}
           value={edge.color}
           onChange={(color) => onChange({ ...edge, color })}

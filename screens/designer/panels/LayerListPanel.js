@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
 import ReorderList from '../../../components/ReorderList';
@@ -18,12 +19,22 @@ const THUMBNAIL = 38;
 // Mid grey, on which both white and black layers show.
 const BACKDROP = '#B4B4BA';
 
-function Thumbnail({ layer, borderColor }) {
+function Miniature({ layer }) {
   const drawing = useLayerDrawing(layer);
-  const scene = drawing && { width: drawing.w, height: drawing.h, nodes: drawing.nodes };
+  if (!drawing) return null;
+  const scene = { width: drawing.w, height: drawing.h, nodes: drawing.nodes };
+  return <SceneView scene={scene} width={THUMBNAIL - 8} height={THUMBNAIL - 8} />;
+}
+
+// Words would be too small to read, and the row spells them out.
+function Thumbnail({ layer, borderColor }) {
   return (
     <View style={[styles.thumbnail, { borderColor }]}>
-      {scene ? <SceneView scene={scene} width={THUMBNAIL - 8} height={THUMBNAIL - 8} /> : null}
+      {layer.type === 'text' ? (
+        <Icon name="text" color={layer.props.color} />
+      ) : (
+        <Miniature layer={layer} />
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import ColorField from '../../../components/ColorField';
 import GradientField from '../../../components/GradientField';
 import SwitchRow from '../../../components/SwitchRow';
+import DesignColorField from './DesignColorField';
 
 /** A colour, a gradient or nothing: a shape's fill, or the canvas's background. */
 export default function PaintFields({
@@ -17,7 +17,7 @@ export default function PaintFields({
     <>
       {isClear ? null : (
         <GradientField value={gradient ?? null} onChange={onGradient}>
-          <ColorField label={label} value={color} onChange={onColor} />
+          <DesignColorField label={label} value={color} onChange={onColor} />
         </GradientField>
       )}
       <SwitchRow title={clearLabel} value={isClear} onChange={onClear} />

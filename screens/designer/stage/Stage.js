@@ -39,14 +39,14 @@ function Scenery({ stage }) {
 
 /** The canvas with its selection, under one sheet of glass that takes every touch. */
 export default function Stage() {
-  const { colors, isDark } = useTheme();
+  const { colors } = useTheme();
   const [stage, setStage] = useState();
   const touches = useMemo(() => stageTouches(stage), [stage]);
   const measure = ({ nativeEvent: { layout } }) => layout.width > 0 && setStage(layout);
 
   return (
-    <View style={[styles.fill, { backgroundColor: isDark ? colors.page : colors.field }]}>
-      <View style={styles.stage} onLayout={measure}>
+    <View style={[styles.fill, { backgroundColor: colors.field }]}>
+      <View testID="stage" style={styles.stage} onLayout={measure}>
         {stage ? <Scenery stage={stage} /> : null}
         {stage ? (
           <View

@@ -24,6 +24,7 @@ import {
 } from '../../../stores/layerActions';
 import { useNotices } from '../../../stores/notices';
 import { templates } from '../../../stores/templates';
+import { designColors } from '../../../utils/canvas/designColors';
 import { box, canvasOf, crowdedCanvas } from '../../support/sampleCanvases';
 
 const state = () => useDesigner.getState();
@@ -74,6 +75,11 @@ test('an edit leaves the other layers untouched', () => {
   expect(layers()[2]).toBe(c);
 });
 
+test("the design's own colours are offered, the most used first", () => {
+  setProps('b', { fill: '#ff0000' });
+  expect(designColors(state().canvas)).toEqual(['#000000', '#FFFFFF', '#FF0000']);
+});
+
 test('reordering renumbers z', () => {
   reorderLayer('a', Infinity);
   expect(layers().map(({ id, z }) => id + z)).toEqual(['b0', 'c1', 'a2']);
@@ -93,6 +99,15 @@ test('new text is white on a dark canvas, and its box grows with it in the same 
   expect(layers()[0].h).toBeCloseTo(3 * h);
   undo();
   expect(layers()[0].h).toBe(h);
+});
+
+test('a new layer starts in the middle, unless that would cover a code', () => {
+  open(canvasOf([]));
+  addLayer({ type: 'qr', payload: 'Hello' });
+  addLayer({ type: 'text', text: 'Scan me' });
+  const [code, text] = layers();
+  expect([code.x, code.y]).toEqual([250, 250]);
+  expect(Math.max(code.y - text.y - text.h, text.y - code.y - code.h)).toBeGreaterThanOrEqual(0);
 });
 
 test("a barcode's box follows its format's proportions", async () => {
