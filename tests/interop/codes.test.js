@@ -35,9 +35,12 @@ test('zbar reads a gradient with a logo', async () => {
   expect(await zbarReads(qr({ gradient, logoUri: await storedPicture() }))).toBe(LINK);
 });
 
-test('zbar reads other scripts unchanged', async () => {
-  expect(await zbarReads(qr({}, 'Чай 茶 🍵'))).toBe('Чай 茶 🍵');
-});
+test.each(['Чай 茶 🍵', 'café', 'Grüße', '茶', 'こんにちは'])(
+  'zbar reads %s unchanged',
+  async (text) => {
+    expect(await zbarReads(qr({}, text))).toBe(text);
+  },
+);
 
 // zbar has no reader for the two-dimensional barcodes.
 const linear = barcodeCases(BARCODE_FORMATS.filter((format) => CODE_FORMATS[format].isLinear));

@@ -11,7 +11,7 @@ export const byteLength = (text) => new TextEncoder().encode(text).length;
 export const levelOf = (style) => (style.logoUri ? 'H' : style.ecLevel);
 
 // Text of only digits, or only capitals and digits, packs tighter than other bytes.
-function capacityFor(payload, level) {
+export function capacityFor(payload, level) {
   const tightest = qrModes.getBestModeForData(payload);
   const mode = tightest === qrModes.KANJI ? qrModes.BYTE : tightest;
   return qrVersions.getCapacity(LARGEST_VERSION, qrLevels[level], mode);

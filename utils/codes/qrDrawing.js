@@ -5,10 +5,26 @@ import { translation } from '../scene/matrix';
 import { gradientAcross, groupNode, imageNode, pathNode } from '../scene/nodes';
 import { EYE_SIZE, eyePath } from './eyeShapes';
 import { MODULE_SHAPES } from './moduleShapes';
-import { levelOf, qrOverflow } from './qrCapacity';
+import { byteLength, capacityFor, levelOf, qrOverflow } from './qrCapacity';
 import { recentResults } from './recentResults';
 
 const LOGO_INSET = 0.4;
+
+// ECI 26 declares UTF-8; without it some scanners read "Grüße" as Japanese. qrcode has no ECI, so
+// this is a segment whose length field holds the 26. The patch in patches/ lets it through.
+const UTF8_MARK = {
+  mode: { bit: 0b0111, ccBits: [8, 8, 8] },
+  getLength: () => 26,
+  getBitsLength: () => 0,
+  write() {},
+};
+
+/** The text is one segment, so a code's size follows from its length. A full code has no mark. */
+function segmentsOf(payload, level) {
+  const bytes = byteLength(payload);
+  const isMarked = bytes > payload.length && bytes < capacityFor(payload, level);
+  return isMarked ? [UTF8_MARK, { data: payload }] : [{ data: payload }];
+}
 
 // Encoding costs far more than drawing, so restyling reuses the modules.
 const recallModules = recentResults(64);
@@ -18,8 +34,7 @@ function modulesFor(payload, style) {
   return recallModules(level + payload, () => {
     const overflow = qrOverflow(payload, style);
     if (overflow) throw new AppError('too-long', overflow.message);
-    // One segment: the size then follows from the length, and scanners see the UTF-8 in one piece.
-    return qrcode.create([{ data: payload }], { errorCorrectionLevel: level }).modules;
+    return qrcode.create(segmentsOf(payload, level), { errorCorrectionLevel: level }).modules;
   });
 }
 

@@ -22,6 +22,10 @@ test('capacity counts bytes, not characters', () => {
   expect(qrOverflow('茶'.repeat(425), { ecLevel: 'H' }).message).toContain('1275 bytes');
 });
 
+test.each([1272, 1273])('%i bytes beyond ASCII fit level H', async (count) => {
+  expect((await draw(`é${bytes(count - 2)}`, { ecLevel: 'H', margin: 0 })).width).toBe(177);
+});
+
 test('digits pack tighter than bytes', async () => {
   expect((await draw('7'.repeat(7089), { ecLevel: 'L', margin: 0 })).width).toBe(177);
 });
