@@ -1,7 +1,18 @@
+import { MAX_FRAMES } from '../../constants/designer';
 import { layersNearCodes } from '../../utils/canvas/nearCodes';
+import { recentResults } from '../../utils/codes/recentResults';
 import { checkpoint } from '../../utils/tasks';
 import { checkScene } from '../scanCheck/scanCheck';
 import { canvasScene } from './canvasScene';
+
+// An edit away from the codes leaves what is checked the same, and needs no new decoding.
+const recall = recentResults(2 * MAX_FRAMES);
+
+async function checkFrame(canvas, frame) {
+  const known = recall(JSON.stringify([canvas, frame]), () => ({}));
+  known.verdict ??= await checkScene(await canvasScene(canvas, frame));
+  return known.verdict;
+}
 
 /**
  * The scan check of a whole design, at every frame in which something moves near a code. Resolves
@@ -12,7 +23,7 @@ export async function checkDesign(canvas, task) {
     const layers = layersNearCodes(canvas, frame);
     if (frame > 0 && !layers.some((layer) => layer.motion)) continue;
     await checkpoint(task);
-    const { scans, problems } = await checkScene(await canvasScene({ ...canvas, layers }, frame));
+    const { scans, problems } = await checkFrame({ ...canvas, layers }, frame);
     const when = frame > 0 ? `In frame ${frame + 1}: ` : '';
     if (!scans) return { scans, problems: problems.map((problem) => when + problem) };
   }

@@ -30,8 +30,10 @@ export default function CanvasPanel() {
         color={canvas.background}
         gradient={canvas.gradient}
         isClear={canvas.transparent}
-        onColor={(background) => setCanvasFields({ background })}
-        onGradient={(gradient) => setCanvasFields({ gradient })}
+        onColor={(background) =>
+          setCanvasFields({ background, gradient: null, transparent: false })
+        }
+        onGradient={(gradient) => setCanvasFields({ gradient, transparent: false })}
         onClear={(transparent) => setCanvasFields({ transparent })}
       />
       <Sheet

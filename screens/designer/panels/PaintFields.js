@@ -15,11 +15,9 @@ export default function PaintFields({
 }) {
   return (
     <>
-      {isClear ? null : (
-        <GradientField value={gradient ?? null} onChange={onGradient}>
-          <DesignColorField label={label} value={color} onChange={onColor} />
-        </GradientField>
-      )}
+      <GradientField value={isClear ? null : (gradient ?? null)} onChange={onGradient}>
+        <DesignColorField label={label} value={isClear ? null : color} onChange={onColor} />
+      </GradientField>
       <SwitchRow title={clearLabel} value={isClear} onChange={onClear} />
     </>
   );

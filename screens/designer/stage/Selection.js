@@ -74,7 +74,15 @@ export default function Selection({ view, stage, page }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', borderWidth: 2, borderColor: FRAME_COLOR },
+  // The white outline keeps it visible on a blue design.
+  frame: {
+    position: 'absolute',
+    borderWidth: 1.5,
+    borderColor: FRAME_COLOR,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+    outlineColor: HANDLE_COLOR,
+  },
   inert: { borderStyle: 'dashed' },
   guide: { position: 'absolute', backgroundColor: GUIDE_COLOR },
   handle: {

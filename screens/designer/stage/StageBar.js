@@ -49,6 +49,7 @@ function ZoomButtons({ stage }) {
 export default function StageBar({ stage }) {
   const toolId = useDesigner((design) => design.toolId);
   const isAnimated = useDesigner(({ canvas }) => canvas.frames > 1);
+  const isEmpty = useDesigner(({ canvas }) => canvas.layers.length === 0);
   const isPlaying = useLiveCanvas((live) => live.isPlaying);
   // The keyboard needs the room.
   if (toolId === 'edit-text') return null;
@@ -56,7 +57,13 @@ export default function StageBar({ stage }) {
   return (
     <Inline gap={0} style={styles.bar}>
       <View style={styles.status}>
-        <ScanStatus />
+        {isEmpty ? (
+          <AppText variant="caption" tone="muted">
+            Add a layer below
+          </AppText>
+        ) : (
+          <ScanStatus />
+        )}
       </View>
       {isAnimated ? (
         <IconButton
