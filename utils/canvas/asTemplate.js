@@ -2,7 +2,7 @@ import { SAMPLE_LINK } from '../../constants/designer';
 import { CODE_FORMATS, checkBarcode } from '../codes/formats';
 import { LAYER_TYPES } from './layerTypes';
 
-export const samplePayload = (format) =>
+const samplePayload = (format) =>
   format === 'qr' ? SAMPLE_LINK : checkBarcode(format, CODE_FORMATS[format].example).value;
 
 /** The canvas with sample content in every code, hidden ones included. */

@@ -19,7 +19,7 @@ export const centerOf = ({ x, y, w, h }) => [x + w / 2, y + h / 2];
 export const centeredAt = (box, [x, y]) => ({ ...box, x: x - box.w / 2, y: y - box.h / 2 });
 
 /** A canvas point as seen from the box's centre, along the box's own axes. */
-export const toBox = (box, point) => turned(minus(point, centerOf(box)), -box.rotation);
+const toBox = (box, point) => turned(minus(point, centerOf(box)), -box.rotation);
 
 export const fromBox = (box, offset) => plus(centerOf(box), turned(offset, box.rotation));
 
