@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Page from '../../components/Page';
 import ReorderList from '../../components/ReorderList';
 import Segmented from '../../components/Segmented';
-import StoredImage from '../../components/StoredImage';
 import { PAPERS } from '../../constants/export';
-import { RADIUS } from '../../constants/layout';
 import { usePickImages } from '../../hooks/usePickImages';
 import { imagesToPdf } from '../../services/pdf/imagesToPdf';
 import { pdfDocs } from '../../stores/pdfDocs';
 import { unusedName } from '../../utils/unusedName';
 import OrderedItem from './parts/OrderedItem';
+import Thumbnail from './parts/Thumbnail';
 import { useSaveResult } from './parts/useSaveResult';
 
 const TITLE = 'Images to PDF';
@@ -71,9 +69,7 @@ export default function ImagesToPdfScreen() {
         }
         renderItem={(image, index) => (
           <OrderedItem
-            leading={
-              <StoredImage location={image.uri} resizeMode="cover" style={styles.thumbnail} />
-            }
+            leading={<Thumbnail location={image.uri} />}
             title={labelOf(image, index)}
             caption={`${image.width} × ${image.height}`}
             onRemove={() => setImages((before) => before.filter(({ id }) => id !== image.id))}
@@ -84,7 +80,3 @@ export default function ImagesToPdfScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 56, height: 56, borderRadius: RADIUS.chip },
-});

@@ -26,6 +26,9 @@ const EDITS = [
   ['.transferToFixedLength(', '.slice(0,'],
   // Lets grey JPEGs, which most scans are, reach the native decoder as colour ones do.
   ['e=!0}if(e){if(t){let e=await this.#n(n,r)', 'e=!0}if(e){{let e=await this.#n(n,r)'],
+  // A composite font that is not embedded numbers its glyphs as the original font does, so a
+  // standard font in its place would draw the wrong ones. It goes to SpareGlyphs, by character.
+  ['else if(!u){let e=getStandardFontName(', 'else if(!u&&!i){let e=getStandardFontName('],
 ];
 
 const ENTRY = `

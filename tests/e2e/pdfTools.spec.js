@@ -197,10 +197,9 @@ test('a saved code scans from a turned and cropped page, and from an image', asy
   await app.open('/qr-editor');
   await app.field('Web address').fill(LINK);
   await app.tap('Save');
-  await expect(app.heading('Library')).toBeVisible();
+  await expect(app.text('Saved to the Library')).toBeVisible();
 
-  await app.tab('PDF');
-  await app.tap('Add QR');
+  await openTool(app, 'Add QR');
   await app.pick('Choose a PDF', await pdf('Turned.pdf', samples.turnedPdf()));
   await app.tap('Choose a code');
   await app.text(/example\.com\/menu/).click();
@@ -296,6 +295,6 @@ test('unreadable and protected files each get their message', async ({ app }, te
     await app.pick('Choose a PDF', await pdf('File.pdf', bytes));
     await expect(app.text(message)).toBeVisible();
     await app.tap('OK');
-    await expect(app.heading('No PDF chosen')).toBeVisible();
+    await expect(app.heading('No file chosen')).toBeVisible();
   }
 });

@@ -22,6 +22,7 @@ const DRAWINGS = {
   'a picture with a mask': 'q 160 0 0 160 20 20 cm /Masked Do Q',
   'a stencil': '0 0.5 0 rg q 160 0 0 160 20 20 cm /Stencil Do Q',
   'text as a clip': 'BT /Bold 150 Tf 7 Tr 10 40 Td (Hi) Tj ET /Linear sh',
+  'a Type 3 font of bitmaps': 'BT /Bitmaps 80 Tf 20 60 Td (aa) Tj ET',
   'outlined text': '3 w BT /Bold 150 Tf 1 Tr 10 40 Td (Hi) Tj ET',
 };
 
@@ -51,6 +52,19 @@ async function resourcesOf(doc) {
   const photo = sharp(await textPicture(['Text']))
     .extract({ left: 60, top: 60, width: 200, height: 200 })
     .negate();
+  const Bitmaps = {
+    Type: 'Font',
+    Subtype: 'Type3',
+    FontMatrix: [1, 0, 0, 1, 0, 0],
+    FontBBox: [0, 0, 1, 1],
+    FirstChar: 97,
+    LastChar: 97,
+    Widths: [1],
+    Encoding: { Differences: [97, 'a'] },
+    CharProcs: {
+      a: stream('1 0 0 0 1 1 d1 BI /IM true /W 8 /H 8 /BPC 1 /F /AHx ID 0F0F0F0F0F0F0000> EI'),
+    },
+  };
   const FontFile2 = stream((await loadFace('inter', true)).bytes);
   const FontDescriptor = { FontName: 'Inter', Flags: 32, MissingWidth: 750, FontFile2 };
   const tile = {
@@ -64,6 +78,7 @@ async function resourcesOf(doc) {
   };
   return {
     Font: {
+      Bitmaps,
       Bold: {
         Type: 'Font',
         Subtype: 'TrueType',

@@ -57,9 +57,7 @@ export const linkedPdf = (label) =>
   labelledPdf(label, 3, ({ context, catalog }, pages) => {
     const annotate = (page, entries) =>
       page.node.addAnnot(
-        context.register(
-          context.obj({ Rect: [0, 0, 50, 50], Border: [0, 0, 0], P: page.ref, ...entries }),
-        ),
+        context.register(context.obj({ Rect: [0, 0, 50, 50], P: page.ref, ...entries })),
       );
     const next = PDFString.of('next');
     catalog.set(name('Names'), context.obj({ Dests: { Names: [next, [pages[1].ref, 'Fit']] } }));

@@ -14,7 +14,7 @@ export default function OnePdfTool({ title, icon, hint, toChange, Tool, otherSou
   if (source) return <Tool title={title} source={source} onRemove={() => setSource(undefined)} />;
   return (
     <Page title={title}>
-      <NoPdfYet picker={picker} icon={icon} title="No PDF chosen" hint={hint}>
+      <NoPdfYet picker={picker} icon={icon} title="No file chosen" hint={hint}>
         {otherSource?.(setSource)}
       </NoPdfYet>
       {picker.sheet}

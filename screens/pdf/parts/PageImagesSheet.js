@@ -1,17 +1,16 @@
-import { StyleSheet } from 'react-native';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
 import ListCard from '../../../components/ListCard';
-import StoredImage from '../../../components/StoredImage';
 import { canSaveToPhotos, saveToFiles, saveToPhotos, shareFile } from '../../../stores/deliver';
 import { countOf } from '../../../utils/words';
 import ListSheet from './ListSheet';
+import Thumbnail from './Thumbnail';
 
 /** Pages as picture files, to share one by one or to save all at once. */
 export default function PageImagesSheet({ images, onClose }) {
   const renderImage = (image) => (
     <ListCard
-      leading={<StoredImage location={image.location} style={styles.thumbnail} />}
+      leading={<Thumbnail location={image.location} />}
       title={`Page ${image.page}`}
       label={`Share page ${image.page}`}
       caption={`${image.width} × ${image.height} px`}
@@ -51,5 +50,3 @@ export default function PageImagesSheet({ images, onClose }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ thumbnail: { width: 64, height: 80 } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import TouchArea from '../../../components/TouchArea';
 import { tintBorder } from '../../../constants/colors';
 import { useTheme } from '../../../contexts/theme';
+import { WHITE } from '../../../utils/colors/colors';
 import { regionIn, shareOf } from '../../../utils/pdf/pageBoxes';
 import { regionBetween } from '../../../utils/pdf/placement';
 
@@ -34,5 +35,10 @@ export default function RegionOverlay({ size, region, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  box: { position: 'absolute', borderWidth: 1.5, pointerEvents: 'none' },
+  box: {
+    position: 'absolute',
+    borderWidth: 2,
+    boxShadow: `0 0 0 1px ${WHITE}`,
+    pointerEvents: 'none',
+  },
 });

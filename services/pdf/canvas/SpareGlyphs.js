@@ -5,7 +5,13 @@ import { shapeLine } from '../../fonts/shapeLine';
 import { systemTextNode } from '../../fonts/systemTextNode';
 import { toRows } from './geometry';
 
-const STAND_INS = { serif: 'lora', monospace: 'roboto-mono', 'sans-serif': 'inter' };
+/** `narrowing` brings each near the widths of Times, Courier or Arial, which pages are set for. */
+const STAND_INS = {
+  serif: { font: 'lora', narrowing: 0.86 },
+  monospace: { font: 'roboto-mono', narrowing: 1 },
+  'sans-serif': { font: 'inter', narrowing: 0.93 },
+};
+
 const ITALIC_SLANT = 0.2;
 const EM = 1000;
 
@@ -13,20 +19,20 @@ const EM = 1000;
 const PROBE = ['10px sans-serif', 'I'];
 
 const parseFont = (css) => ({
-  font: STAND_INS[/[\w-]+$/.exec(css)?.[0]] ?? STAND_INS['sans-serif'],
+  ...(STAND_INS[/[\w-]+$/.exec(css)?.[0]] ?? STAND_INS['sans-serif']),
   bold: /^\S+ (bold|900) /.test(css),
   italic: css.startsWith('italic'),
   size: Number(/([\d.]+)px/.exec(css)[1]),
 });
 
-async function loadGlyph({ text, font, bold }) {
+async function loadGlyph({ text, font, bold, narrowing }) {
   const { width, runs } = await shapeLine(text, { font, bold });
   const [run] = runs;
   const place = { x: 0, y: 0, size: EM };
   if (!(width > 0) || text.trim() === '') return { width };
-  if (run.face) return { width, d: runPath(run, place) };
+  if (run.face) return { width: width * narrowing, narrowing, d: runPath(run, place) };
   const { source, ...box } = await systemTextNode(run, { ...place, color: '#000000', bold });
-  return { width, box, png: new Uint8Array(await readBytes(source)) };
+  return { width, narrowing: 1, box, png: new Uint8Array(await readBytes(source)) };
 }
 
 function drawPicture(scope, target, paint, { png, box }) {
@@ -87,7 +93,9 @@ export class SpareGlyphs {
     if (!glyph?.d && !glyph?.png) return undefined;
     const scale = style.size / EM;
     return (target, paint) => {
-      target.concat(toRows([scale, 0, style.italic ? -ITALIC_SLANT * scale : 0, scale, x, y]));
+      target.concat(
+        toRows([scale * glyph.narrowing, 0, style.italic ? -ITALIC_SLANT * scale : 0, scale, x, y]),
+      );
       if (glyph.png) return drawPicture(scope, target, paint, glyph);
       const path = scope.own(scope.skia.Skia.Path.MakeFromSVGString(glyph.d));
       paint.setStrokeWidth(paint.getStrokeWidth() / scale);

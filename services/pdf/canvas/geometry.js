@@ -34,12 +34,20 @@ export class DOMMatrix {
     return this.set(compose(valuesOf(other), valuesOf(this)));
   }
 
+  translateSelf(x, y) {
+    return this.set(compose(valuesOf(this), translation(x, y)));
+  }
+
+  scaleSelf(x, y) {
+    return this.set(compose(valuesOf(this), scaling(x, y)));
+  }
+
   translate(x, y) {
-    return new DOMMatrix(compose(valuesOf(this), translation(x, y)));
+    return new DOMMatrix(valuesOf(this)).translateSelf(x, y);
   }
 
   scale(x, y) {
-    return new DOMMatrix(compose(valuesOf(this), scaling(x, y)));
+    return new DOMMatrix(valuesOf(this)).scaleSelf(x, y);
   }
 }
 

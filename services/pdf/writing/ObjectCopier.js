@@ -19,6 +19,7 @@ export class ObjectCopier {
   #target;
   #trimsResources;
   #admitted = new Set();
+  #resourcesInUse = new Set();
   #refs = new Map();
   #pending = [];
 
@@ -30,10 +31,6 @@ export class ObjectCopier {
 
   admit(dict) {
     this.#admitted.add(dict);
-  }
-
-  admits(dict) {
-    return this.#admitted.has(dict);
   }
 
   /** Makes references to `ref` lead to an object that the caller writes. */
@@ -62,7 +59,7 @@ export class ObjectCopier {
     const object = this.#source.doc.context.lookup(ref);
     const isBarred =
       this.#source.pageParts.has(object) || WHOLE_FILE.has(dictOf(object)?.get(TYPE));
-    if (!object || (isBarred && !this.admits(object))) return undefined;
+    if (!object || (isBarred && !this.#admitted.has(object))) return undefined;
     const newRef = this.#target.nextRef();
     this.#refs.set(ref, newRef);
     this.#pending.push([newRef, object]);
@@ -79,7 +76,7 @@ export class ObjectCopier {
       const copy =
         key === KIDS || key === ANNOTS
           ? this.#copyMembers(dict.lookup(key))
-          : this.copy(isTrimmed ? usedResources(object) : value);
+          : this.copy(isTrimmed ? usedResources(object, this.#resourcesInUse) : value);
       if (copy) entries.set(key, copy);
     }
     return PDFDict.fromMapWithContext(entries, this.#target);

@@ -2,7 +2,7 @@ import { checkpoint } from '../../../utils/tasks';
 import { newPdf } from '../../export/sceneToPdf';
 import { FormCollector, fieldChain } from './FormCollector';
 import { LayerCollector } from './LayerCollector';
-import { resolveLink } from './links';
+import { resolveNamedLink } from './links';
 import { ObjectCopier } from './ObjectCopier';
 import { dictOf, listAt, name, valueAt } from './objects';
 import { savePdf } from './savePdf';
@@ -19,8 +19,7 @@ function admitPages(source, pages, copier) {
   const chains = [];
   for (const ref of pages.flatMap(({ dict }) => listAt(dict, 'Annots'))) {
     const annotation = dictOf(context.lookup(ref));
-    const link = resolveLink(source, annotation);
-    if (link && !copier.admits(link.page)) continue;
+    resolveNamedLink(source, annotation);
     copier.admit(annotation);
     const chain = valueAt(annotation, 'Subtype') === name('Widget') ? fieldChain(context, ref) : [];
     chain.forEach(({ dict }) => copier.admit(dict));

@@ -25,11 +25,18 @@ function borrowerIn(resource) {
 
 /**
  * An object's /Resources, less what its drawing never names. Pages often share one list of every
- * picture in the file. A drawing that cannot be decoded keeps them all.
+ * picture in the file. A drawing that cannot be decoded keeps them all. `inUse` gathers the
+ * resources kept so far: a list of those alone adds nothing, so its drawing need not be read.
  */
-export function usedResources(object) {
+export function usedResources(object, inUse) {
   const resources = dictAt(dictOf(object), 'Resources');
   if (!resources) return undefined;
+  const isInUse = (kind) =>
+    dictOf(resources.lookup(kind))
+      ?.values()
+      .every((entry) => inUse.has(entry)) ?? true;
+  if (KINDS.every(isInUse)) return resources;
+
   const { context } = resources;
   const kept = resources.clone();
   const lists = KINDS.flatMap((kind) => {
@@ -46,6 +53,7 @@ export function usedResources(object) {
         for (const key of namesIn(decodePDFRawStream(stream).decode()).map(name)) {
           for (const { all, used } of lists.filter((list) => list.all.has(key))) {
             used.set(key, all.get(key));
+            inUse.add(all.get(key));
             const borrower = borrowerIn(all.lookup(key));
             if (borrower) drawers.add(borrower);
           }

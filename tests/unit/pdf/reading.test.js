@@ -1,10 +1,11 @@
-import { PDFHexString, PDFName, PDFString } from 'pdf-lib';
+import { PDFHexString, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 import { readBytes } from '../../../services/files/files';
 import { pdfToImages } from '../../../services/pdf/pagePictures';
 import { withPdf } from '../../../services/pdf/pdfEngine';
 import { readPages } from '../../../services/pdf/readPages';
 import { loadSkia } from '../../../services/pixels/skia';
+import { hex4, toUnicodeMap } from '../../../utils/pdf/toUnicodeMap';
 import { plainText } from '../../../utils/text/plainText';
 import { colorsOf, onDisk, pictureOf, textOf } from '../../support/pdfFiles';
 import * as samples from '../../support/samplePdfs';
@@ -97,6 +98,22 @@ describe('text', () => {
 });
 
 describe('fonts that are not embedded', () => {
+  function composite(BaseFont, Subtype, ordering, Encoding) {
+    const CIDSystemInfo = {
+      Registry: PDFString.of('Adobe'),
+      Ordering: PDFString.of(ordering),
+      Supplement: 0,
+    };
+    const glyphs = {
+      Type: 'Font',
+      Subtype,
+      BaseFont,
+      CIDSystemInfo,
+      FontDescriptor: { FontName: BaseFont, Flags: 32 },
+    };
+    return { Subtype: 'Type0', BaseFont, Encoding, DescendantFonts: [glyphs] };
+  }
+
   const pageIn = (font, shown) =>
     onDisk(
       samples.drawnPdf([`BT /F 40 Tf 20 80 Td ${shown} Tj ET`], () => ({
@@ -112,17 +129,35 @@ describe('fonts that are not embedded', () => {
     },
   );
 
-  test('Shift-JIS text is read through the bundled character maps', async () => {
-    const [Registry, Ordering] = ['Adobe', 'Japan1'].map(PDFString.of);
-    const BaseFont = PDFName.of('Ryumin-Light');
-    const glyphs = {
-      Type: 'Font',
-      Subtype: 'CIDFontType0',
-      BaseFont,
-      CIDSystemInfo: { Registry, Ordering, Supplement: 2 },
-      FontDescriptor: { FontName: BaseFont, Flags: 6 },
+  test('composite Arial is drawn by its characters, not by its glyph numbers', async () => {
+    const pictureWith = async (code, text) => {
+      const source = samples.drawnPdf(
+        [`BT /F 40 Tf 20 80 Td <${hex4(code)}> Tj ET`],
+        ({ context }) => {
+          const ToUnicode = context.register(
+            context.stream(toUnicodeMap([...Array(code - 1), text])),
+          );
+          return {
+            Font: {
+              F: {
+                Type: 'Font',
+                ...composite('Arial', 'CIDFontType2', 'Identity', 'Identity-H'),
+                ToUnicode,
+              },
+            },
+          };
+        },
+      );
+      return pictureOf(await onDisk(source), 1, { size: { width: 200 } });
     };
-    const font = { Subtype: 'Type0', BaseFont, Encoding: '90ms-RKSJ-H', DescendantFonts: [glyphs] };
+    const letter = await pictureWith(575, 'Ж');
+    expect(await inkIn(letter)).toBeGreaterThan(100);
+    expect(await pictureWith(40, 'Ж')).toEqual(letter);
+    expect(await pictureWith(575, 'Ю')).not.toEqual(letter);
+  });
+
+  test('Shift-JIS text is read through the bundled character maps', async () => {
+    const font = composite('Ryumin-Light', 'CIDFontType0', 'Japan1', '90ms-RKSJ-H');
     expect(await textOf(await pageIn(font, '<93FA967B>'), 1)).toBe('日本');
   });
 });
