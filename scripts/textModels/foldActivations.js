@@ -1,6 +1,7 @@
-// PP-OCRv4 was exported with each activation spelt out as six passes over the tensor:
+// PP-OCRv4 was exported with eight passes over the tensor after most convolutions:
+//   x = convolution × scale + shift
 //   y = x × Clip(x + 3) ÷ 6 × scale + shift
-// Hard swish needs two, and the scale and shift can move into the next convolution's weights.
+// Hard swish needs two, and the scales and shifts can move into the convolutions' weights.
 
 const scalarOf = (graph, node) =>
   graph.constant(node.input.find((name) => graph.tensors.has(name))).values[0];
@@ -17,6 +18,19 @@ function absorb(graph, conv, scale, shift) {
   values.forEach((weight, index) => (bias[Math.floor(index / perOutput)] += weight * shift));
   const weights = values.map((weight) => weight * scale);
   conv.input = [conv.input[0], graph.floats(weights, dims), graph.floats(bias)];
+}
+
+/** Moves the scale and shift that follow a convolution into it. */
+function foldOutputScaling(graph, conv) {
+  const scaling = nextOf(graph, conv);
+  if (scaling.opType !== 'Mul' || !graph.tensors.has(scaling.input[0])) return;
+  const shifting = nextOf(graph, scaling);
+  const [scale, shift] = [scalarOf(graph, scaling), scalarOf(graph, shifting)];
+  const { values, dims } = graph.constant(conv.input[1]);
+  const weights = values.map((weight) => weight * scale);
+  const bias = graph.constant(conv.input[2]).values.map((value) => value * scale + shift);
+  conv.input = [conv.input[0], graph.floats(weights, dims), graph.floats(bias)];
+  graph.redirect(shifting.output[0], conv.output[0]);
 }
 
 function foldActivation(graph, clip) {
@@ -40,8 +54,9 @@ function foldActivation(graph, clip) {
 }
 
 function foldActivations(graph) {
-  const clips = graph.nodes.filter((node) => node.opType === 'Clip');
-  clips.forEach((clip) => foldActivation(graph, clip));
+  const nodesOf = (opType) => graph.nodes.filter((node) => node.opType === opType);
+  nodesOf('Conv').forEach((conv) => foldOutputScaling(graph, conv));
+  nodesOf('Clip').forEach((clip) => foldActivation(graph, clip));
 }
 
 module.exports = { foldActivations };

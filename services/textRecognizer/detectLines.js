@@ -1,5 +1,6 @@
 import { checkpoint } from '../../utils/tasks';
 import { heightOf, partOf, pointIn, widthOf } from '../../utils/text/boxes';
+import { joinTouching } from '../../utils/text/joinTouching';
 import { textRegions } from '../../utils/text/textRegions';
 import { cropPixels } from './pagePixels';
 
@@ -28,7 +29,7 @@ export async function detectLines({ image, models, task }, view, scale) {
       maps[name].set(outputs[name].subarray((start - top) * width), start * width);
     }
   }
-  return textRegions(maps, width).map((box) =>
+  return joinTouching(textRegions(maps, width)).map((box) =>
     box.map(([x, y]) => pointIn(view, x / width, y / height)),
   );
 }

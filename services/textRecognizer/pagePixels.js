@@ -3,6 +3,8 @@ import { loadImage, paintImage, readPixels, withImage } from '../pixels/pixels';
 
 // Both dark and light text on a transparent picture show against it.
 const BACKDROP = '#999999';
+// Shrinking more than this without averaging turns fine patterns into noise.
+const MIPMAP_SHRINK = 2;
 
 /**
  * Decodes a picture once, since Skia would decode a large one again for every crop.
@@ -30,7 +32,7 @@ export function cropPixels(image, box, width, height) {
   const shrink = Math.min(Math.hypot(...across), Math.hypot(...down));
   const crop = paintImage(width, height, (canvas, { Skia, FilterMode, MipmapMode, TileMode }) => {
     const { Clamp } = TileMode;
-    const mipmaps = shrink > 2 ? MipmapMode.Nearest : MipmapMode.None;
+    const mipmaps = shrink > MIPMAP_SHRINK ? MipmapMode.Nearest : MipmapMode.None;
     const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps);
     const paint = Skia.Paint();
     paint.setShader(shader);

@@ -1,4 +1,4 @@
-import { withScheme } from '../payloads/links';
+import { hostOf, withScheme } from '../payloads/links';
 import { email } from '../payloads/types/email';
 import { phone } from '../payloads/types/phone';
 
@@ -13,7 +13,7 @@ const NUMBER = /\+?\(?\d[\d ().-]{5,24}\d/g;
 const PHONE_LABEL = /\b(?:t[eé]l\p{L}*|phone|call|mobile?|cell|fax|ph)\b[^\d\n]{0,12}$/iu;
 const PHONE_SHAPE =
   /^(?:\+|\(\d{2,4}\) ?\d{3}|\d{3}[-.]\d{3}[-.]\d{4}$|0\d{1,4}(?:[ -]\d{2,8}){1,4}$)/;
-const DATE_OR_AMOUNT = /^\d\d?[.-]\d\d?[.-](?:\d\d|\d{4})(?: |$)|^\d{4}-\d\d-\d\d/;
+const DATE = /^\d\d?[.-]\d\d?[.-](?:\d\d|\d{4})(?: |$)|^\d{4}-\d\d-\d\d/;
 
 /** A word without the brackets, label and punctuation that a sentence puts around it. */
 function bare(word) {
@@ -26,7 +26,8 @@ function addressesIn(text) {
   const words = text.split(/\s+/).filter((w) => w.includes('.') && w.length < MAX_ADDRESS_LENGTH);
   return words.map(bare).flatMap((label) => {
     if (EMAIL_ADDRESS.test(label)) return { label, payload: email.write({ to: label }) };
-    return WEB_ADDRESS.test(label) ? { label, payload: withScheme(label) } : [];
+    const payload = withScheme(label);
+    return WEB_ADDRESS.test(label) && hostOf(payload) ? { label, payload } : [];
   });
 }
 
@@ -37,7 +38,7 @@ function phoneNumbersIn(text) {
     const digits = label.replace(/\D/g, '').length;
     const before = text.slice(Math.max(0, index - 30), index);
     const isPhone = PHONE_LABEL.test(before) || (PHONE_SHAPE.test(label) && digits >= 9);
-    const fits = digits >= 7 && digits <= 15 && !/\w$/.test(before) && !DATE_OR_AMOUNT.test(label);
+    const fits = digits >= 7 && digits <= 15 && !/\w$/.test(before) && !DATE.test(label);
     return isPhone && fits ? { label, payload: phone.write({ number: label }) } : [];
   });
 }

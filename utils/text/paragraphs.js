@@ -1,41 +1,28 @@
-import { boxAround } from './boxes';
+import { angleOf, boxAround } from './boxes';
+import { hasCells, heightOf, middleOf, spanOf, textOf, widthOf } from './pieces';
 import { mean, median } from './statistics';
 
 // Lengths are in line heights.
-const CELL_GAP = 1.2;
 const INDENT = 0.6;
 const MIN_PROSE_WIDTH = 7;
 const LIST_ITEM = /^([•·*–—-]|\(?\d{1,2}[.)]|\(?[a-z]\))\s/;
 const AMOUNT_AT_END = /\d[.,]\d\d\s?\S{0,3}$/;
 
-/** The pieces of one row as a single line, with its measures. */
+/** A row of pieces as a single line, with its measures. */
 function joined(pieces, angle) {
-  const lines = pieces.map((piece) => piece.line);
-  const height = median(
-    pieces,
-    (piece) => piece.bottom - piece.top,
-    (piece) => piece.right - piece.left,
-  );
+  const words = pieces.flatMap((piece) => piece.words);
+  const boxes = words.map((word) => word.box);
   return {
     line: {
-      text: lines.map((line) => line.text).join(' '),
-      box:
-        lines.length > 1
-          ? boxAround(
-              lines.flatMap((line) => line.box),
-              angle,
-            )
-          : lines[0].box,
-      confidence: mean(lines.map((line) => line.confidence)),
-      words: lines.flatMap((line) => line.words),
+      text: textOf(pieces),
+      box: boxAround(boxes.flat(), pieces.length > 1 ? angle : angleOf(boxes[0])),
+      confidence: mean(words.map((word) => word.confidence)),
+      words,
     },
-    left: pieces[0].left,
-    right: pieces.at(-1).right,
-    middle: mean(pieces.map((piece) => (piece.top + piece.bottom) / 2)),
-    height,
-    hasCells: pieces.some(
-      (piece, i) => i > 0 && piece.left - pieces[i - 1].right > CELL_GAP * height,
-    ),
+    ...spanOf(pieces),
+    middle: mean(pieces.map(middleOf)),
+    height: median(pieces, heightOf, widthOf),
+    hasCells: hasCells(pieces),
   };
 }
 
@@ -43,6 +30,7 @@ function joined(pieces, angle) {
 function wrapsInto(row, next, margin) {
   const { text } = row.line;
   const charWidth = (row.right - row.left) / text.length;
+  const goesOn = /^\p{Ll}/u.test(next.line.text);
   const room = margin - row.right;
   return (
     !row.hasCells &&
@@ -50,8 +38,10 @@ function wrapsInto(row, next, margin) {
     row.right - row.left > MIN_PROSE_WIDTH * row.height &&
     room < (next.line.words[0].text.length + 3) * charWidth &&
     /\p{Ll}/u.test(text) &&
-    !AMOUNT_AT_END.test(text) &&
-    !LIST_ITEM.test(next.line.text)
+    (!AMOUNT_AT_END.test(text) || goesOn) &&
+    !LIST_ITEM.test(next.line.text) &&
+    // What belongs to a list item is indented or goes on in mid-sentence.
+    (!LIST_ITEM.test(text) || goesOn || next.left - row.left > INDENT * row.height)
   );
 }
 

@@ -1,16 +1,14 @@
-import { rectAround } from './boxes';
 import { paragraphsOf } from './paragraphs';
-import { mean, median } from './statistics';
+import { hasCells, heightOf, piecesOf, rowsOf, spanOf, textOf, widthOf } from './pieces';
+import { median } from './statistics';
 
-// A piece is a recognised line with its rect in the page's own frame. Lengths below are in the
-// heights of a typical line.
-const MIN_GUTTER = 0.3;
+// Lengths are in line heights.
+const MIN_GUTTER = 0.25;
 const MIN_COLUMN_WIDTH = 5;
-// Boxes are larger than their print, so those of neighbours overlap by up to this much.
+const MIN_TABLE_WIDTH = 12;
+const SECTION_GAP = 2.5;
+// Boxes are taller than their print, so those of neighbours overlap by up to this much.
 const BOX_MARGIN = 0.25;
-
-const heightOf = (piece) => piece.bottom - piece.top;
-const widthOf = (piece) => piece.right - piece.left;
 
 /** Groups of pieces that are parted by clear stretches along one axis, in order. */
 function partedBy(pieces, startOf, endOf) {
@@ -34,90 +32,86 @@ const bandsOf = (pieces) =>
 const stripsOf = (pieces) =>
   partedBy(
     pieces,
-    (piece) => piece.left + (BOX_MARGIN - MIN_GUTTER / 2) * heightOf(piece),
-    (piece) => piece.right - (BOX_MARGIN - MIN_GUTTER / 2) * heightOf(piece),
+    (piece) => piece.left,
+    (piece) => piece.right + MIN_GUTTER * heightOf(piece),
   );
 
-/** Running text fills its column with words; the cells of a table or a receipt do not. */
+const isWiderThan = (lineHeights, pieces) =>
+  widthOf(spanOf(pieces)) > lineHeights * median(pieces, heightOf);
+
+/** Prose fills its column with words; the cells of a table or a receipt do not. */
 function isProse(strip) {
-  const width = Math.max(...strip.map((p) => p.right)) - Math.min(...strip.map((p) => p.left));
-  const isFull = ({ line, ...rect }) =>
-    widthOf(rect) > 0.7 * width && (line.text.match(/\p{L}{2,}/gu) ?? []).length >= 3;
-  const fullCount = strip.filter(isFull).length;
-  return (
-    width > MIN_COLUMN_WIDTH * median(strip, heightOf) &&
-    fullCount >= 2 &&
-    fullCount >= strip.length * 0.4
+  if (!isWiderThan(MIN_COLUMN_WIDTH, strip)) return false;
+  const width = widthOf(spanOf(strip));
+  const isFull = (row) =>
+    widthOf(spanOf(row)) > 0.7 * width &&
+    !hasCells(row) &&
+    textOf(row).match(/\p{L}{2,}/gu)?.length >= 3;
+  const rows = rowsOf(strip);
+  return rows.filter(isFull).length >= Math.max(2, rows.length * 0.4);
+}
+
+/** Unlike a list of items, running text has lines that start in mid-sentence. */
+function runsOn(strip) {
+  const rows = rowsOf(strip);
+  return rows.filter((row) => /^\p{Ll}/u.test(textOf(row))).length >= Math.max(3, rows.length / 3);
+}
+
+/**
+ * The columns that pieces stand in. Each strip of prose is one, and so is a wide table beside
+ * running text. Anything else, such as list numbers and prices, stays with the prose next to it.
+ */
+function columnsOf(strips) {
+  const parts = [];
+  for (const strip of strips) {
+    const isCells = !isProse(strip);
+    if (isCells && parts.at(-1)?.isCells) parts.at(-1).pieces.push(...strip);
+    else parts.push({ isCells, pieces: [...strip] });
+  }
+  const hasRunningText = parts.some((part) => !part.isCells && runsOn(part.pieces));
+  const own = parts.filter(
+    (part) => !part.isCells || (hasRunningText && isWiderThan(MIN_TABLE_WIDTH, part.pieces)),
   );
+  if (own.length < 2) return [strips.flat()];
+  parts.forEach((part, index) => {
+    if (own.includes(part)) return;
+    const [before, after] = [parts[index - 1], parts[index + 1]];
+    const { left, right } = spanOf(part.pieces);
+    const gapBefore = before ? left - spanOf(before.pieces).right : Infinity;
+    const gapAfter = after ? spanOf(after.pieces).left - right : Infinity;
+    (gapBefore <= gapAfter ? before : after).pieces.push(...part.pieces);
+  });
+  return own.map((part) => part.pieces);
 }
 
-/** The columns of prose that the pieces stand in; other strips stay with the column before them. */
-function columnsOf(pieces) {
-  const columns = [];
-  let hasProse = false;
-  for (const strip of stripsOf(pieces)) {
-    const prose = isProse(strip);
-    if (columns.length === 0 || (prose && hasProse)) columns.push([]);
-    columns.at(-1).push(...strip);
-    hasProse ||= prose;
-  }
-  return columns;
-}
+const topOf = (pieces) => Math.min(...pieces.map((piece) => piece.top));
+const bottomOf = (pieces) => Math.max(...pieces.map((piece) => piece.bottom));
 
-/** The longest run of bands from `start` that stands in columns, if there is one. */
-function columnRunAt(bands, start) {
-  let run;
-  let pieces = [];
-  for (let end = start; end < bands.length; end += 1) {
-    pieces = [...pieces, ...bands[end]];
-    if (stripsOf(pieces).length < 2) {
-      if (end > start + 2 || run) break;
-    } else {
-      const columns = columnsOf(pieces);
-      if (columns.length > 1) run = { columns, next: end + 1 };
-    }
+/** Runs of bands that share a gutter, ended by a band that crosses it or by a wide clear space. */
+function sectionsOf(pieces) {
+  const sections = [];
+  for (const band of bandsOf(pieces)) {
+    const last = sections.at(-1);
+    const isNear = last && topOf(band) - bottomOf(last) < SECTION_GAP * median(band, heightOf);
+    if (isNear && stripsOf([...last, ...band]).length > 1) last.push(...band);
+    else sections.push([...band]);
   }
-  return run;
+  return sections;
 }
 
 /** Flows in reading order. A flow is pieces that are read row by row, from the top. */
 function flowsOf(pieces) {
-  const bands = bandsOf(pieces);
   const flows = [[]];
-  for (let index = 0; index < bands.length;) {
-    const run = columnRunAt(bands, index);
-    if (run) flows.push(...run.columns.flatMap(flowsOf), []);
-    else flows.at(-1).push(...bands[index]);
-    index = run?.next ?? index + 1;
+  for (const section of sectionsOf(pieces)) {
+    const columns = columnsOf(stripsOf(section));
+    if (columns.length > 1) flows.push(...columns.flatMap(flowsOf), []);
+    else flows.at(-1).push(...section);
   }
   return flows.filter((flow) => flow.length > 0);
 }
 
-/** A flow's pieces, gathered into rows from left to right. */
-function rowsOf(flow) {
-  const middleOf = (piece) => mean([piece.top, piece.bottom]);
-  const isBeside = (a, b) =>
-    Math.abs(middleOf(a) - middleOf(b)) < 0.5 * Math.min(heightOf(a), heightOf(b)) &&
-    Math.min(a.right, b.right) - Math.max(a.left, b.left) < Math.max(heightOf(a), heightOf(b));
-  const rows = [];
-  for (const piece of [...flow].sort((a, b) => a.left - b.left)) {
-    const offset = (row) => Math.abs(middleOf(row.at(-1)) - middleOf(piece));
-    const [row] = rows
-      .filter((r) => isBeside(r.at(-1), piece))
-      .sort((a, b) => offset(a) - offset(b));
-    if (row) row.push(piece);
-    else rows.push([piece]);
-  }
-  return rows.sort((a, b) => mean(a.map(middleOf)) - mean(b.map(middleOf)));
-}
-
 /** Recognised lines as blocks in reading order, for a page that reads in direction `angle`. */
 export function arrangeBlocks(lines, angle) {
-  const pieces = lines.map((line) => {
-    const { left, right, top, bottom } = rectAround(line.box, angle);
-    // A slanted line's own height is less than that of the rect around it.
-    const half = Math.hypot(line.box[3][0] - line.box[0][0], line.box[3][1] - line.box[0][1]) / 2;
-    return { line, left, right, top: (top + bottom) / 2 - half, bottom: (top + bottom) / 2 + half };
-  });
+  const pieces = lines.flatMap((line) => piecesOf(line, angle));
   return flowsOf(pieces).flatMap((flow) => paragraphsOf(rowsOf(flow), angle));
 }

@@ -56,7 +56,7 @@ const LOOK_ALIKES = [
   [/æ?œu|æu/, () => 'œu'],
   [/(\p{Ll}{2})I(?=\p{Ll}{2})/gu, (_, before) => `${before}l`],
   [/^(\p{Lu}{2,})l(?=\p{Lu}+$)/u, (_, before) => `${before}I`],
-  [/^\p{Lu}+(?:0\p{Lu}+)+[.,:]?$/u, (word) => (word.length > 4 ? word.replace(/0/g, 'O') : word)],
+  [/^\p{Lu}+(?:0\p{Lu}+)+[.,:]?$/u, (word) => (word.length > 7 ? word.replace(/0/g, 'O') : word)],
   [/^[$€£]?\d[\d.,:]*O[\d.,:O]*\d$/, (word) => word.replace(/O/g, '0')],
 ];
 
@@ -65,7 +65,20 @@ const SPANISH_LOOK_ALIKES = [
   [/^EI$/, () => 'El'],
 ];
 
-/** Lines of glyphs as lines of text: `{ text, box, confidence, words }`. */
+/** In many typefaces ß is read as B, fs or ls, or as itself beside one of those. */
+function withEszetts(glyphs) {
+  const mended = [];
+  glyphs.forEach((glyph, index) => {
+    const isSecondHalf =
+      mended.at(-1)?.char === 'ß' &&
+      (glyphs[index - 1].char === 'ß' ? 'B' : 'sšß').includes(glyph.char);
+    if (!isSecondHalf)
+      mended.push(index > 0 && glyph.couldBeEszett ? { ...glyph, char: 'ß' } : glyph);
+  });
+  return mended;
+}
+
+/** Lines of glyphs as lines `{ box, words }`, each word `{ text, box, confidence }`. */
 export function spellLines(lines) {
   const glyphs = lines.flatMap((line) => line.words.flatMap((word) => word.glyphs));
   const keepsAccent = accentJudge(glyphs);
@@ -73,7 +86,8 @@ export function spellLines(lines) {
   const isCurly =
     curls.length > 0 ? mean(curls) > CURLY_ODDS : glyphs.some(({ char }) => /[“”]/.test(char));
 
-  const isSpanish = glyphs.some(({ char }) => char === '¿' || char === 'ñ');
+  const has = (chars) => glyphs.some((g) => g.probability > SURE_ACCENT && chars.includes(g.char));
+  const [isGerman, isSpanish] = [has('äöüß'), has('¿ñ')];
   const lookAlikes = isSpanish ? [...LOOK_ALIKES, ...SPANISH_LOOK_ALIKES] : LOOK_ALIKES;
 
   const charOf = (glyph) =>
@@ -83,19 +97,17 @@ export function spellLines(lines) {
   const textOf = (word) =>
     lookAlikes.reduce(
       (text, [pattern, mend]) => text.replace(pattern, mend),
-      withQuotes(word.glyphs.map(charOf).join(''), isCurly),
+      withQuotes((isGerman ? withEszetts(word.glyphs) : word.glyphs).map(charOf).join(''), isCurly),
     );
 
-  return lines.flatMap(({ box, confidence, words }) => {
-    // A table's rule beside the text is read as a bar.
-    const spelt = words
-      .filter((word) => textOf(word) !== '|')
-      .map((word) => ({
-        text: textOf(word),
-        box: word.box,
-        confidence: Math.min(...word.glyphs.map((glyph) => glyph.confidence)),
-      }));
-    if (spelt.length === 0) return [];
-    return { text: spelt.map((word) => word.text).join(' '), box, confidence, words: spelt };
+  const spell = (word) => ({
+    text: textOf(word),
+    box: word.box,
+    confidence: Math.min(...word.glyphs.map((glyph) => glyph.confidence)),
   });
+  // A table's rule beside the text is read as a bar.
+  return lines.map(({ box, words }) => ({
+    box,
+    words: words.map(spell).filter(({ text }) => text !== '|'),
+  }));
 }

@@ -5,7 +5,7 @@ const MIN_SIDE = 3;
 // The detector marks a line's core, shrunk by a share of its area over its perimeter.
 const GROWTH = 1.7;
 // A stubbier shape than this says little about the direction of its text.
-const MIN_ASPECT_FOR_ANGLE = 3;
+const MIN_ASPECT_FOR_ANGLE = 5;
 
 /** The mask's connected shapes, each a list of runs `{ y, start, end }`. */
 function shapesIn(mask, width) {

@@ -6,12 +6,18 @@ import { logit } from './statistics';
 // How far a word's ink can reach past the places at which its end letters were named.
 const OVERHANG = 0.6;
 const MARGIN = 0.04;
+// In a true "fs" or "ls" the reader gives ß no chance at all.
+const ESZETT_HINT = 0.002;
 
 /** For an apostrophe, the log odds that it is curly and not straight. */
 function curlOf(quick, x) {
   const [curly, straight] = ['’', "'"].map((char) => chanceAt(quick, x, char));
   return curly + straight > 0.5 ? logit(curly / (curly + straight)) : undefined;
 }
+
+const couldBeEszett = (quick, char, x) =>
+  'flB'.includes(char) &&
+  [0, 1, 2, 3].some((n) => chanceAt(quick, x + n * quick.stepWidth, 'ß') > ESZETT_HINT);
 
 /** Lists of glyphs as `{ glyphs, box }`, placed by the ink that the quick reader saw in `box`. */
 export function placeWords(words, quick, box) {
@@ -28,6 +34,7 @@ export function placeWords(words, quick, box) {
         char,
         probability,
         confidence,
+        couldBeEszett: couldBeEszett(quick, char, x),
         curl: plainForm(char) === "'" ? curlOf(quick, x) : undefined,
       })),
     };
