@@ -1,4 +1,5 @@
-import { compose, transformPoint } from '../scene/matrix';
+import { compose } from '../scene/matrix';
+import { insertFormValues } from './formValues';
 import { regionIn } from './pageBoxes';
 
 // A piece is { text, start, end, size, endsLine }: the line through the middle of its letters, in
@@ -6,7 +7,6 @@ import { regionIn } from './pageBoxes';
 
 const PARAGRAPH_GAP = 1.8;
 const MIDDLE_OF_LETTERS = 0.35;
-const HIDDEN_FLAGS = 2 | 32;
 
 function pieceOfItem({ str, transform, width, height, hasEOL, dir }, viewport, isVertical) {
   const [a, b, c, d, x, y] = compose(viewport.transform, transform);
@@ -16,50 +16,6 @@ function pieceOfItem({ str, transform, width, height, hasEOL, dir }, viewport, i
   const end = start.map((value, axis) => value + reach[axis] / (isVertical ? size : across));
   const [from, to] = dir === 'rtl' ? [end, start] : [start, end];
   return { text: str, start: from, end: to, size, endsLine: hasEOL };
-}
-
-function filledValue(annotation) {
-  const { subtype, fieldType, fieldValue, options } = annotation;
-  if (annotation.hidden || annotation.password || annotation.annotationFlags & HIDDEN_FLAGS)
-    return '';
-  if (subtype === 'FreeText') return annotation.contentsObj?.str;
-  if (annotation.checkBox || annotation.radioButton) {
-    const own = annotation.exportValue ?? annotation.buttonValue;
-    return fieldValue === own && fieldValue !== 'Off' ? '☑' : '';
-  }
-  if (fieldType !== 'Tx' && fieldType !== 'Ch') return '';
-  const shown = (value) => options?.find((o) => o.exportValue === value)?.displayValue ?? value;
-  return [fieldValue ?? []].flat().map(shown).join(', ');
-}
-
-function pieceOfAnnotation(annotation, viewport) {
-  const text = filledValue(annotation)?.replace(/\r\n?/g, '\n').trim();
-  if (!text) return [];
-  const [left, bottom, right, top] = annotation.rect;
-  const point = (x) => transformPoint(viewport.transform, [x, (bottom + top) / 2]);
-  // The value starts at the field's left, and may fill little of it.
-  const end = point(Math.min(right, left + text.length * Math.min(top - bottom, 12) * 0.5));
-  return { text, start: point(left), end, size: top - bottom, isValue: true };
-}
-
-/** Puts a form value after its label: the nearest text to its left, or else the nearest above. */
-function insertValue(pieces, value) {
-  const [x, y] = value.start;
-  let best = { index: -1, cost: Infinity };
-  pieces.forEach((piece, index) => {
-    const drop = y - piece.end[1];
-    const isBeside = Math.abs(drop) < Math.max(piece.size, value.size) * 0.6;
-    if (!piece.text.trim() || (isBeside ? piece.start[0] > x : drop < 0)) return;
-    const cost = isBeside
-      ? Math.abs(x - piece.end[0])
-      : 1000 + drop * 4 + Math.abs(x - piece.start[0]);
-    if (cost < best.cost) best = { index, cost, isBeside };
-  });
-  const label = pieces[best.index];
-  const endsLine = !best.isBeside || label.endsLine;
-  if (label) label.endsLine = !best.isBeside;
-  const text = best.isBeside ? ` ${value.text} ` : value.text;
-  pieces.splice(best.index + 1, 0, { ...value, text, endsLine });
 }
 
 /** The words whose middles are in the box. pdf.js places whole runs, so words are estimated. */
@@ -104,8 +60,7 @@ function joinPieces(pieces) {
 /** pdf.js's text items and annotations as `{ text, hasTextLayer }`, within a region if given. */
 export function pageText({ items, styles, annotations }, viewport, region) {
   let pieces = items.map((item) => pieceOfItem(item, viewport, styles[item.fontName]?.vertical));
-  const values = annotations.flatMap((annotation) => pieceOfAnnotation(annotation, viewport));
-  values.sort((a, b) => a.start[0] - b.start[0]).forEach((value) => insertValue(pieces, value));
+  insertFormValues(pieces, annotations, viewport);
   if (region) pieces = pieces.map((piece) => wordsWithin(piece, regionIn(viewport, region)));
   const hasTextLayer = pieces.some((piece) => !piece.isValue && piece.text.trim() !== '');
   return { text: joinPieces(pieces), hasTextLayer };

@@ -43,6 +43,28 @@ describe('text', () => {
     expect(await textOf(path, 1)).toBe('Form page 1\n\nYour name: Ada Lovelace\n\nThank you');
   });
 
+  test('a value never breaks a word, and a tick comes before its label', async () => {
+    const source = samples.labelledPdf('Form', 1, (doc, [page]) => {
+      page.drawText('N', { x: 20, y: 400, size: 14 });
+      page.drawText('AME', { x: 30, y: 400, size: 10 });
+      page.drawText('Agreed', { x: 45, y: 300, size: 12 });
+      const [field, box] = [
+        doc.getForm().createTextField('name'),
+        doc.getForm().createCheckBox('ok'),
+      ];
+      field.setText('Ada');
+      field.addToPage(page, { x: 20, y: 376, width: 100, height: 16 });
+      box.addToPage(page, { x: 20, y: 297, width: 16, height: 16 });
+      box.check();
+    });
+    expect((await textOf(await onDisk(source), 1)).split(/\n+/)).toEqual([
+      'Form page 1',
+      'NAME',
+      'Ada',
+      '☑ Agreed',
+    ]);
+  });
+
   test('ticked boxes, choices and UTF-16 values are read, and passwords are not', async () => {
     const source = samples.labelledPdf('Form', 1, (doc, [page]) => {
       const form = doc.getForm();
