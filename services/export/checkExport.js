@@ -26,9 +26,8 @@ async function problemsIn(scene, options) {
 }
 
 /** Other settings that might mend a failed scan, each with what to say if it does. */
-function remediesFor(scene, { format, size, jpegQuality, transparent }) {
-  const { isPixels, canBeTransparent } = EXPORT_FORMATS[format];
-  const larger = isPixels && largerSizeFix(scene, size);
+function remediesFor(scene, { format, size, jpegQuality }) {
+  const larger = EXPORT_FORMATS[format].isPixels && largerSizeFix(scene, size);
   const better = JPEG_QUALITY.initial;
   return [
     format === 'jpeg' &&
@@ -37,11 +36,6 @@ function remediesFor(scene, { format, size, jpegQuality, transparent }) {
         fix: { label: `Use ${better}% quality`, changes: { jpegQuality: better } },
       },
     larger && { message: `${size} px is too small for this code.`, fix: larger },
-    canBeTransparent &&
-      transparent && {
-        message: 'Without its background, this code does not scan on white.',
-        fix: { label: 'Keep the background', changes: { transparent: false } },
-      },
   ].filter(Boolean);
 }
 

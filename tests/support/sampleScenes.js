@@ -9,7 +9,7 @@ import {
   rectPath,
 } from '../../utils/scene/nodes';
 
-export const circlePath = (x, y, r) =>
+const circlePath = (x, y, r) =>
   `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0z`;
 
 export const stillSubject = (scene) => ({ name: 'Sample', sceneAt: async () => scene });

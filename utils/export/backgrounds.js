@@ -4,9 +4,13 @@ import { backgroundNode } from '../scene/nodes';
 
 export const hasBackground = (scene) => scene.nodes.some((node) => node.isBackground);
 
+/** The scan check reads a code's style, which must say that its background has gone. */
+const unbacked = ({ code, ...node }) =>
+  code ? { ...node, code: { ...code, style: { ...code.style, transparentBg: true } } } : node;
+
 export const withoutBackground = (scene) => ({
   ...scene,
-  nodes: scene.nodes.filter((node) => !node.isBackground),
+  nodes: scene.nodes.filter((node) => !node.isBackground).map(unbacked),
 });
 
 const isOpaqueColor = (fill) => typeof fill === 'string' && fill.length === 7;

@@ -1,9 +1,5 @@
-import {
-  CHEQUER_COLORS,
-  GIF_SECONDS_PER_MEGAPIXEL,
-  PAPERS,
-  POINTS_PER_MM,
-} from '../../constants/export';
+import { GIF_SECONDS_PER_MEGAPIXEL, PAPERS, POINTS_PER_MM } from '../../constants/export';
+import { chequers } from '../scene/chequers';
 import { backgroundNode, fitScene, pathNode, rectPath } from '../scene/nodes';
 import { countOf } from '../words';
 import { isOnPaper } from './exportForm';
@@ -12,20 +8,6 @@ import { exportScene } from './exportScene';
 import { sidesText } from './lengths';
 import { pageLayout } from './pageLayout';
 import { pixelSize } from './pixelGrid';
-
-const CHEQUERS_ACROSS = 20;
-
-function chequers({ width, height }) {
-  const side = Math.max(width, height) / CHEQUERS_ACROSS;
-  let d = '';
-  for (let row = 0; row * side < height; row += 1) {
-    for (let column = row % 2; column * side < width; column += 2) {
-      d += rectPath(column * side, row * side, side, side);
-    }
-  }
-  const [light, dark] = CHEQUER_COLORS;
-  return [backgroundNode(width, height, light), pathNode(d, { fill: dark })];
-}
 
 /** White paper that hides whatever hangs over the box, as the PDF cuts it off. */
 function onPaper(scene, { width, height, box }) {
