@@ -92,7 +92,7 @@ export default function DesignList({ query = '', header }) {
       <EmptyState
         icon="color-wand-outline"
         title="No designs yet"
-        hint="Cards and posters that you make are kept here."
+        hint="Your cards and posters are kept here."
         action={{ title: 'Create design', icon: 'add', onPress: () => router.push('/designer') }}
       />
     );

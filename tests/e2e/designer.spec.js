@@ -9,6 +9,7 @@ import {
   finishCode,
   layerNames,
   middleOf,
+  outwaitDoubleTap,
   readCodes,
   roughly,
   selectLayer,
@@ -97,7 +98,7 @@ test('a design with no code has a custom size, a cropped photo and a motion', as
   await app.tap('Create');
   await expect(app.text('Enter a whole number from 64 to 4096.')).toBeVisible();
   await app.field('Width (px)').fill('540');
-  await page.waitForTimeout(400);
+  await outwaitDoubleTap();
   await app.tap('Create');
 
   const red = { width: 300, height: 300, channels: 3, background: '#FF0000' };

@@ -36,23 +36,28 @@ function knobPoint(frame, stage) {
   return places.find((point) => isOnStage(point, stage)) ?? inside;
 }
 
-/** `{ name, kind, direction, point }` for each handle. Only layers that stretch have side handles. */
+/** Only layers that stretch have side handles, and a small frame leaves out those that would crowd. */
+function handleNames({ type }, { w, h }) {
+  const corners = Object.keys(CORNERS);
+  if (!LAYER_TYPES[type].stretches) return corners;
+  const isWide = w >= ROOM_FOR_SIDE_HANDLE;
+  if (h >= ROOM_FOR_SIDE_HANDLE)
+    return [...corners, 'left', 'right', ...(isWide ? ['top', 'bottom'] : [])];
+  return ['top-left', 'right', ...(isWide && type !== 'text' ? ['bottom'] : [])];
+}
+
+/** `{ name, kind, direction, point }` for each handle. */
 export function handlesOf(layer, view, stage) {
   const frame = frameOf(layer, view);
   const place = (kind, [name, direction]) => {
     const point = fromBox(frame, [(direction[0] * frame.w) / 2, (direction[1] * frame.h) / 2]);
     return { name, kind, direction, point };
   };
-  const { stretches } = LAYER_TYPES[layer.type];
-  const sides = Object.entries(stretches ? SIDES : {}).filter(
-    ([, [sx]]) => sx !== 0 || frame.w >= ROOM_FOR_SIDE_HANDLE,
-  );
-  // On a flat frame the left and right handles take the place of all corners but one.
-  const isFlat = stretches && frame.h < ROOM_FOR_SIDE_HANDLE;
-  const corners = Object.entries(CORNERS).filter(([name]) => !isFlat || name === 'top-left');
+  const names = handleNames(layer, frame);
+  const shown = (handles) => Object.entries(handles).filter(([name]) => names.includes(name));
   return [
-    ...corners.map((corner) => place('corner', corner)),
-    ...sides.filter(([name]) => !isFlat || name !== 'left').map((side) => place('side', side)),
+    ...shown(CORNERS).map((corner) => place('corner', corner)),
+    ...shown(SIDES).map((side) => place('side', side)),
     { name: 'turn', kind: 'turn', point: knobPoint(frame, stage) },
   ];
 }

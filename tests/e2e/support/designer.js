@@ -1,6 +1,10 @@
 import { execFileSync } from 'node:child_process';
+import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect } from './app';
+
+/** A button ignores a tap that follows its last one too closely. */
+export const outwaitDoubleTap = () => sleep(400);
 
 export const middleOf = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
 export const boxOf = (page, testId) => page.getByTestId(testId).boundingBox();
@@ -16,12 +20,14 @@ export async function drag(page, testId, [dx, dy], whileHeld) {
 }
 
 export async function selectLayer(app, name) {
+  await outwaitDoubleTap();
   await app.tap('Layers');
   await app.option(name).click();
   await app.tap('Close panel');
 }
 
 export async function layerNames(app, page) {
+  await outwaitDoubleTap();
   await app.tap('Layers');
   await page.getByRole('radio').first().waitFor();
   const names = await page
@@ -56,6 +62,7 @@ export async function startBlank(app) {
 
 export async function exportAs(app, format) {
   await app.option(format).click();
+  await outwaitDoubleTap();
   return app.download('Save to files');
 }
 
