@@ -17,7 +17,11 @@ export async function keepPdfs(results) {
   const kept = [];
   for (const result of results) kept.push(await newPdfDoc(result));
   pdfDocs.replace([...kept, ...pdfDocs.all()]);
-  await pdfDocs.flush();
+  await pdfDocs.flush().catch((error) => {
+    // The tool stays open to try again, which must not list the files twice.
+    pdfDocs.replace(pdfDocs.all().filter((doc) => !kept.includes(doc)));
+    throw error;
+  });
   return kept;
 }
 
