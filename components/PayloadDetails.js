@@ -81,11 +81,7 @@ export default function PayloadDetails({ payload, badges }) {
           <Notice tone="warning" title="Check this link" message={warnings.join('\n')} />
         ) : null}
       </Card>
-      <PayloadActions
-        payload={payload}
-        actions={actions}
-        tone={tone === 'muted' ? 'accent' : tone}
-      />
+      <PayloadActions payload={payload} actions={actions} />
     </View>
   );
 }

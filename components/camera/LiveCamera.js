@@ -81,5 +81,10 @@ export default function LiveCamera({ onCode, onRepeat, paused, top = 0, fallback
 const styles = StyleSheet.create({
   stage: { flex: 1, backgroundColor: 'black', overflow: 'hidden' },
   aim: { alignItems: 'center', justifyContent: 'center' },
-  arm: { position: 'absolute', borderRadius: 1, backgroundColor: OVERLAY.highlight },
+  arm: {
+    position: 'absolute',
+    borderRadius: 1,
+    backgroundColor: OVERLAY.highlight,
+    boxShadow: `0 0 2px ${OVERLAY.panel}`,
+  },
 });

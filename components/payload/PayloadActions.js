@@ -26,8 +26,8 @@ async function perform({ open, warnings, copy, card }) {
   else await shareFile(await tempFile(safeFileName(card.name, 'vcf'), card.text));
 }
 
-/** The content type's own `actions` in its `tone`, then Copy and Share. */
-export default function PayloadActions({ payload, actions, tone }) {
+/** The content type's own `actions`, the first standing out, then Copy and Share. */
+export default function PayloadActions({ payload, actions }) {
   return (
     <>
       {actions.length > 0 ? (
@@ -37,8 +37,7 @@ export default function PayloadActions({ payload, actions, tone }) {
               key={index}
               title={action.label}
               icon={action.icon}
-              variant="tinted"
-              tone={tone}
+              variant={index === 0 ? 'primary' : 'tinted'}
               style={styles.action}
               onPress={() => perform(action)}
             />

@@ -2,6 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
+import Icon from '../../components/Icon';
 import Page from '../../components/Page';
 import PayloadDetails from '../../components/PayloadDetails';
 import Row from '../../components/Row';
@@ -29,7 +30,7 @@ function SaveButton({ scan: { id, saved } }) {
     <Button
       title={saved ? 'Show in Library' : 'Save to Library'}
       icon={saved ? 'bookmark' : 'bookmark-outline'}
-      variant={saved ? 'neutral' : 'primary'}
+      variant={saved ? 'neutral' : 'tinted'}
       grow
       onPress={saved ? () => router.push({ pathname: '/code', params: { id } }) : save}
     />
@@ -77,6 +78,7 @@ export default function ScanResultScreen() {
             title="Add to inventory"
             icon="cube-outline"
             tone="success"
+            trailing={<Icon name="add" tone="muted" />}
             onPress={() => addToInventory({ format, text: payload })}
           />
         ) : null}
@@ -87,7 +89,12 @@ export default function ScanResultScreen() {
           onPress={() => openEditor({ format, payload })}
         />
         {from === 'image' && canLookCloser ? (
-          <Row title="Look for more codes in the image" icon="search" onPress={findOthers} />
+          <Row
+            title="Look for more codes"
+            description="Searches the image more closely"
+            icon="search"
+            onPress={findOthers}
+          />
         ) : null}
       </Section>
     </Page>

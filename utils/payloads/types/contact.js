@@ -100,7 +100,7 @@ export const contact = {
   ],
   actions: (card, _platform, payload) => [
     {
-      label: 'Contact card',
+      label: 'Share contact card',
       icon: 'person-add-outline',
       // A scanned vCard goes as it is, with whatever it holds beyond the fields shown.
       card: { name: summary(card), text: parseVCard(payload) ? payload : writeVCard(card) },

@@ -4,7 +4,7 @@ import { trimmedText } from '../inputRules';
 
 const DEGREES = String.raw`\s*([+-]?(?:\d+(?:\.\d*)?|\.\d+))\s*`;
 const GEO_LINK = new RegExp(`^geo:${DEGREES},${DEGREES}(?:,${DEGREES})?(?:;[^?]*)?$`, 'i');
-const PINNED_PLACE = new RegExp(`^${DEGREES},${DEGREES}(?:\\((.*)\\))?$`);
+const PINNED_PLACE = new RegExp(`^${DEGREES},${DEGREES}(?:\\(([^]*)\\))?$`);
 
 // `String(1e-7)` has an exponent, which no map understands.
 const plainDegrees = (degrees) => degrees.toFixed(8).replace(/\.?0+$/, '');

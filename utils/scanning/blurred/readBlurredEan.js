@@ -1,7 +1,7 @@
 import { canonicalCode } from '../canonicalCode';
 import { digitsOf } from './eanModel';
 import { fineFit } from './fineFit';
-import { roughFit } from './roughFit';
+import { roughFits } from './roughFit';
 import { findSpans, scanLine } from './scanLine';
 
 // zxing measures bars between thresholded edges, which blur and glare destroy. This reader instead
@@ -13,14 +13,21 @@ const LINES_ALONG = 36;
 const LINES_TO_AGREE = 3;
 const MOST_FITS = 16;
 const SPANS_A_LINE = 2;
-const LIMITS = { roughCost: 0.18, blur: 1.15, error: 0.12, certainty: 15 };
+const LEAD_OVER_RIVAL = 1.5;
+
+// The more blur, the more alike different digits look, and the closer a fit has to be.
+const isSound = ({ blur, error, certainty }) =>
+  blur <= 1.15 && error <= Math.min(0.12, 0.045 / blur) && certainty >= 25;
 
 function readSpan(light, span) {
-  const rough = roughFit(light, span);
-  if (rough.cost > LIMITS.roughCost) return undefined;
-  const { patterns, blur, error, certainty } = fineFit(light, span, rough);
-  const isSound = blur <= LIMITS.blur && error <= LIMITS.error && certainty >= LIMITS.certainty;
-  return isSound ? digitsOf(patterns) : undefined;
+  const [best, ...others] = roughFits(light, span)
+    .map((rough) => fineFit(light, span, rough))
+    .map((fit) => ({ ...fit, text: digitsOf(fit.patterns) }))
+    .sort((a, b) => a.error - b.error);
+  if (!best) return undefined;
+  const isRival = ({ text, error }) =>
+    text && text !== best.text && error < best.error * LEAD_OVER_RIVAL;
+  return isSound(best) && !others.some(isRival) ? best.text : undefined;
 }
 
 /** Every `{ light, span, pointAt }` worth fitting, from the middle line outwards. */

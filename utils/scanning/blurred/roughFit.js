@@ -10,6 +10,13 @@ const [FROM, TO] = [5, DIGIT_SAMPLES - 5];
 const LEANS = [-4, -3, -2, -1.3, -0.6, 0, 0.6, 1.3, 2, 3, 4];
 const CURVES = [-2, -1.3, -0.6, 0, 0.6];
 const BEST_STARTS = 3;
+const HOPELESS_COST = 0.18;
+const SLIPS = [
+  [-1.5, 0, 0, 0],
+  [1.5, 0, 0, 0],
+  [0, -1.5, 0, 0],
+  [0, 1.5, 0, 0],
+];
 
 function standardised(values) {
   const mean = values.reduce((sum, value) => sum + value) / values.length;
@@ -62,16 +69,29 @@ function matchDigits(darkness) {
   return { patterns, cost: cost / patterns.length };
 }
 
-/** `{ warp, patterns, cost }`, where the cost is 1 less the digits' mean correlation. */
-export function roughFit(light, span) {
+/**
+ * Guesses `{ warp, patterns, cost }` that differ in their digits, best first. The cost is 1 less
+ * the digits' mean correlation.
+ */
+export function roughFits(light, span) {
   const matchAt = (shape) => matchDigits(sampleSpan(light, span, smoothWarp(shape)));
   const costOf = (shape) => matchAt(shape).cost;
   const byCost = (a, b) => a.cost - b.cost;
-  const [{ values: shape }] = LEANS.flatMap((lean) => CURVES.map((curve) => [0, 0, lean, curve]))
+  const refine = (shape) => descend(shape, [0.5, 0.3, 0.15], costOf);
+  const fits = LEANS.flatMap((lean) => CURVES.map((curve) => [0, 0, lean, curve]))
     .map((values) => ({ values, cost: costOf(values) }))
     .sort(byCost)
     .slice(0, BEST_STARTS)
-    .map(({ values }) => descend(values, [0.5, 0.3, 0.15], costOf))
+    .map(({ values }) => refine(values))
     .sort(byCost);
-  return { warp: smoothWarp(shape), ...matchAt(shape) };
+  if (fits[0].cost > HOPELESS_COST) return [];
+
+  // Blur hides where a code begins, and an end that has slipped by a bar can spell other digits.
+  const slipped = SLIPS.map((slip) => refine(fits[0].values.map((value, at) => value + slip[at])));
+  const guesses = [...fits, ...slipped]
+    .sort(byCost)
+    .map(({ values }) => ({ warp: smoothWarp(values), ...matchAt(values) }));
+  return guesses.filter(
+    (guess) => guess === guesses.find(({ patterns }) => `${patterns}` === `${guess.patterns}`),
+  );
 }
