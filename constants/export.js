@@ -1,6 +1,8 @@
 /** File systems stop at 255 bytes; this leaves room for a number and the extension. */
 export const FILE_NAME_MAX_BYTES = 120;
 
+export const SUGGESTED_NAME_LENGTH = 40;
+
 /** The long side of an export, in pixels. */
 export const EXPORT_SIZE = { min: 256, max: 4096, presets: [256, 512, 1024, 2048, 4096] };
 

@@ -20,42 +20,60 @@ export default function ExportActions({ format, name, disabled, exportTo }) {
   const sendFile = (send) => () => exportTo(async (bytes) => send(await tempFile(fileName, bytes)));
   const hasPhotos = isPixels && canSaveToPhotos;
   const hasCopy = format === 'png';
-  const isCrowded = hasPhotos && hasCopy;
-  const minor = { variant: 'tinted', compact: true, grow: true, disabled };
-  const button = (label, shortLabel) => ({ label, title: isCrowded ? shortLabel : label });
+  const isAlone = !hasPhotos && !hasCopy;
+  const minor = (label, shortLabel) => ({
+    label,
+    title: hasPhotos && hasCopy ? shortLabel : label,
+    variant: 'tinted',
+    compact: !isAlone,
+    grow: true,
+    disabled,
+  });
 
+  const save = (
+    <Button
+      {...minor('Save to files', 'Files')}
+      icon="folder-outline"
+      onPress={sendFile((file) => saveToFiles([file]))}
+    />
+  );
+  const share = (
+    <Button
+      title="Share"
+      icon="share-outline"
+      grow={isAlone}
+      disabled={disabled}
+      onPress={sendFile(shareFile)}
+    />
+  );
+  if (isAlone) {
+    return (
+      <>
+        {save}
+        {share}
+      </>
+    );
+  }
   return (
     <View style={styles.actions}>
       <Inline>
-        <Button
-          {...minor}
-          {...button('Save to files', 'Files')}
-          icon="folder-outline"
-          onPress={sendFile((file) => saveToFiles([file]))}
-        />
+        {save}
         {hasPhotos ? (
           <Button
-            {...minor}
-            {...button('Save to Photos', 'Photos')}
+            {...minor('Save to Photos', 'Photos')}
             icon="images-outline"
             onPress={sendFile((file) => saveToPhotos([file]))}
           />
         ) : null}
         {hasCopy ? (
           <Button
-            {...minor}
-            {...button('Copy image', 'Copy')}
+            {...minor('Copy image', 'Copy')}
             icon="copy-outline"
             onPress={() => exportTo(copyImage)}
           />
         ) : null}
       </Inline>
-      <Button
-        title="Share"
-        icon="share-outline"
-        disabled={disabled}
-        onPress={sendFile(shareFile)}
-      />
+      {share}
     </View>
   );
 }

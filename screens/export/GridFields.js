@@ -20,7 +20,9 @@ const CUSTOM_ROWS = [
 ];
 
 const gridOptions = (paper) => [
-  ...LABEL_GRIDS[paper].map((grid, value) => ({ value, label: String(labelsPerPage(grid)) })),
+  ...LABEL_GRIDS[paper]
+    .map((grid, value) => ({ value, label: String(labelsPerPage(grid)) }))
+    .sort((a, b) => a.label - b.label),
   { value: CUSTOM_GRID, label: 'Custom' },
 ];
 

@@ -1,5 +1,7 @@
 import { DEFAULT_FONT } from '../../constants/fonts';
 import { CAPTION_LINE_HEIGHT } from '../../constants/labels';
+import { hasCaption } from '../../utils/codes/caption';
+import { withoutScheme } from '../../utils/export/fileNames';
 import { labelLayout } from '../../utils/labels/labelLayout';
 import { describePayload } from '../../utils/payloads/contentTypes';
 import { translation } from '../../utils/scene/matrix';
@@ -12,9 +14,14 @@ const TEXT_SCALE = 10;
 const OUTLINE = { color: '#B0B0B0', width: 0.2 };
 
 /** Content goes through `describePayload`, so no password is printed in the clear. */
-export function captionOf({ name, payload }, kind) {
+export const contentLine = (payload) => withoutScheme(describePayload(payload));
+
+/** Undefined for no caption, and where it would repeat what is printed under the bars. */
+export function captionOf({ name, format, payload, style }, kind) {
   if (kind === 'none') return undefined;
-  return (kind === 'name' && name) || describePayload(payload);
+  if (kind === 'name' && name) return name;
+  const showsContent = format !== 'qr' && style?.showText !== false && hasCaption(format, payload);
+  return showsContent ? undefined : contentLine(payload);
 }
 
 /** The text in at most `maxLines` lines, cut short with an ellipsis if it needs more. */

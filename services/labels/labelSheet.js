@@ -10,12 +10,12 @@ import { backgroundNode, fitScene, pathNode, rectPath } from '../../utils/scene/
 import { checkpoint } from '../../utils/tasks';
 import { drawSceneOnPage, newPdf } from '../export/sceneToPdf';
 import { checkScene } from '../scanCheck/scanCheck';
-import { captionOf, labelScene } from './labelScene';
+import { captionOf, contentLine, labelScene } from './labelScene';
 
 const SLOT_EDGE = { color: '#D1D1D6', width: 0.6 };
 const MAX_NAMED_PROBLEMS = 3;
 
-const titleOf = (item) => `“${captionOf(item, 'name').slice(0, 40)}”`;
+const titleOf = ({ name, payload }) => `“${(name || contentLine(payload)).slice(0, 40)}”`;
 
 /** `entries` are the codes that can be drawn, as `{ item, scene }`; `leftOut` says why the rest can't. */
 export async function drawLabelCodes(items, task) {
@@ -73,11 +73,12 @@ export async function labelsToPdf(entries, sheet, task) {
 // How a code scans does not depend on the sheet, so each is decoded once.
 const scanProblems = new WeakMap();
 
-async function problemOf({ scene }, { grid, caption }) {
-  const { codeBox } = labelLayout(grid, scene, caption !== 'none');
+async function problemOf({ item, scene }, { grid, caption }) {
+  const isCaptioned = captionOf(item, caption) !== undefined;
+  const { codeBox } = labelLayout(grid, scene, isCaptioned);
   const scale = Math.min(codeBox.width / scene.width, codeBox.height / scene.height);
   if (Math.max(scene.width, scene.height) * scale < smallestPrintMm(scene)) {
-    const remedy = caption === 'none' ? '' : ', or no caption';
+    const remedy = isCaptioned ? ', or no caption' : '';
     return `Too fine to scan at this size. Choose larger labels${remedy}.`;
   }
   if (!scanProblems.has(scene)) scanProblems.set(scene, (await checkScene(scene)).problems);

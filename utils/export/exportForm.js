@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { EXPORT_SIZE, JPEG_QUALITY, PRINT_SIZE_MM } from '../../constants/export';
 import { hasBackground } from './backgrounds';
 import { EXPORT_FORMATS, canExportAs } from './exportFormats';
+import { suggestedName } from './fileNames';
 import { lengthField, lengthIn, typedMm, wholeField } from './lengths';
 import { largestPrintMm } from './pageLayout';
 
@@ -21,7 +22,7 @@ export function initialValues(subject, scene, defaultFormat) {
     page: 'fit',
     printSize: String(PRINT_SIZE_MM.initial),
     unit: 'mm',
-    name: subject.name,
+    name: suggestedName(subject.name),
   };
 }
 

@@ -3,7 +3,7 @@ export const EXPORT_FORMATS = {
   png: {
     label: 'PNG',
     extension: 'png',
-    hint: 'Sharp pixels for screens, chats and slides.',
+    hint: 'For screens, chats and slides.',
     initialSize: 1024,
     isPixels: true,
     canBeTransparent: true,
@@ -11,14 +11,14 @@ export const EXPORT_FORMATS = {
   jpeg: {
     label: 'JPEG',
     extension: 'jpg',
-    hint: 'A smaller file for designs with photos.',
+    hint: 'Smaller for designs with photos.',
     initialSize: 1024,
     isPixels: true,
   },
   pdf: {
     label: 'PDF',
     extension: 'pdf',
-    hint: 'Vectors for printing, sharp at any size.',
+    hint: 'Vectors for printing at any size.',
     initialSize: 1024,
     canBeTransparent: true,
   },
@@ -39,7 +39,7 @@ export const EXPORT_FORMATS = {
   },
 };
 
-export const GIF_NEEDS_MOTION = 'GIF is for animated designs, and nothing here moves.';
+export const GIF_NEEDS_MOTION = 'GIF is for animated designs only.';
 
 /** Whether a subject can be written in a format that it lists. */
 export const canExportAs = ({ frames = 1 }, format) =>

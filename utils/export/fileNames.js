@@ -1,4 +1,4 @@
-import { FILE_NAME_MAX_BYTES } from '../../constants/export';
+import { FILE_NAME_MAX_BYTES, SUGGESTED_NAME_LENGTH } from '../../constants/export';
 
 const FALLBACK_NAME = 'Untitled';
 
@@ -24,11 +24,20 @@ function shortened(name) {
     .join('');
 }
 
+const plain = (name) =>
+  name.replace(INVISIBLE, '').replace(FORBIDDEN, ' ').replace(/\s+/g, ' ').trim();
+
+/** A link as people say it. Other text stays as it is. */
+export const withoutScheme = (text) => text.replace(/^https?:\/\/(www\.)?/i, '');
+
+/** A short name to offer for something that may be titled by its content. */
+export const suggestedName = (title) =>
+  [...plain(withoutScheme(title ?? ''))].slice(0, SUGGESTED_NAME_LENGTH).join('').trim();
+
 /** Any text as a file name that every system accepts, ending in `.extension` once. */
 export function safeFileName(name, extension) {
   const ending = `.${extension}`;
-  const plain = (name ?? '').replace(INVISIBLE, '').replace(FORBIDDEN, ' ').replace(/\s+/g, ' ');
-  const typed = plain.trim();
+  const typed = plain(name ?? '');
   const stem = typed.toLowerCase().endsWith(ending) ? typed.slice(0, -ending.length) : typed;
   const safe = trimmed(shortened(trimmed(stem))).replace(WINDOWS_DEVICE, '$1_');
   return (safe || FALLBACK_NAME) + ending;

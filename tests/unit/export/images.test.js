@@ -131,7 +131,7 @@ describe('what cannot be exported', () => {
   });
 
   test('a GIF of a still says why', async () => {
-    await expect(renderExport(subject, { format: 'gif' })).rejects.toThrow('nothing here moves');
+    await expect(renderExport(subject, { format: 'gif' })).rejects.toThrow('animated designs only');
   });
 
   test.each(['png', 'svg', 'pdf'])('%s reports a picture that is gone', async (format) => {

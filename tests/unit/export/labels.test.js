@@ -91,9 +91,11 @@ test('a wrong number is named beside its field', () => {
 });
 
 test('a caption falls back to the content, and never shows a password', () => {
-  const wifi = { payload: 'WIFI:T:WPA;S:Shop;P:hunter22;;' };
+  const wifi = { format: 'qr', payload: 'WIFI:T:WPA;S:Shop;P:hunter22;;' };
   expect(captionOf(MENU, 'name')).toBe('Menu');
-  expect(captionOf(MENU, 'content')).toMatch('example.com/menu');
+  expect(captionOf(MENU, 'content')).toBe('example.com/menu');
+  expect(captionOf(TEA, 'content')).toBeUndefined();
+  expect(captionOf({ ...TEA, style: { showText: false } }, 'content')).toBe(TEA.payload);
   expect(captionOf(wifi, 'name')).toMatch('Shop');
   expect(captionOf(wifi, 'content')).not.toMatch('hunter22');
 });

@@ -61,6 +61,13 @@ describe('the form', () => {
     });
   });
 
+  test('suggests a short name for a code that is titled by its link', () => {
+    const name = `https://www.example.com/${'menu/'.repeat(50)}`;
+    expect(initialValues({ name }, SQUARE, 'png').name).toBe(
+      'example.com menu menu menu menu menu men',
+    );
+  });
+
   test('starts transparent only if the scene has no background', () => {
     expect(start.transparent).toBe(false);
     expect(initialValues({}, { ...SQUARE, nodes: [] }, 'png').transparent).toBe(true);
