@@ -6,6 +6,7 @@ export const EDGE_SEARCH_SIDE = 256;
 /** The long side of a finished page, at most: A4 at about 250 dpi. */
 export const MAX_PAGE_SIDE = 3000;
 export const PAGE_PREVIEW_SIDE = 1000;
+export const PAGE_THUMBNAIL_SIDE = 240;
 export const PAGE_JPEG_QUALITY = 85;
 
 export const PAGE_FILTERS = {

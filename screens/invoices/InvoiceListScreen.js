@@ -57,6 +57,7 @@ export default function InvoiceListScreen() {
         data={withStatus(status)}
         renderItem={renderInvoice}
         labelOf={nameOf}
+        canDelete={(invoice) => invoice.status === 'draft'}
         onDelete={({ id }) => showUndoToast('Draft deleted', deleteDraft(id))}
         header={
           all.length > 0 ? (

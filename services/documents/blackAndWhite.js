@@ -28,7 +28,8 @@ async function limitShadows(paper) {
 /** Judges each pixel of a grey page against the paper around it, so a shadow does not turn black. */
 export function blackAndWhite(gray) {
   const size = { width: gray.width(), height: gray.height() };
-  const paperMap = withImage(withoutPrint(gray, PAPER_MAP_SIDE, PRINT_SHIFTS), limitShadows);
+  const mapSide = Math.min(PAPER_MAP_SIDE, Math.max(size.width, size.height));
+  const paperMap = withImage(withoutPrint(gray, mapSide, PRINT_SHIFTS), limitShadows);
   const evenlyLit = withImage(paperMap, (paper) =>
     paintImage(size.width, size.height, (canvas, skia) => {
       canvas.drawImage(gray, 0, 0);

@@ -1,7 +1,7 @@
 import { SHAPES } from '../../utils/canvas/shapes';
 import { translation } from '../../utils/scene/matrix';
 import { fitScene, groupNode, pathNode } from '../../utils/scene/nodes';
-import { shapeLines } from '../fonts/shapeLine';
+import { shapeLine, shapeLines } from '../fonts/shapeLine';
 
 // A block is a full-width strip of the page, in points: { height, marks }. A mark has a `y` below
 // the block's top, and is either a scene `node` or a shaped `line` of text with its baseline there.
@@ -40,30 +40,32 @@ export const stack = (blocks, gap = 0) =>
       space(0),
     );
 
+function lineBlock(line, { x, width }, { size, color, bold, align = 'left' }) {
+  const left = x + (width - line.width * size) * ALIGN_SHARES[align];
+  const mark = { line, x: left, y: size * BASELINE, size, color, bold };
+  return { height: size * LEADING, marks: [mark] };
+}
+
 /** Text wrapped to the column `{ x, width }`, as one block a line. */
-export async function textLines(content, { x, width }, style) {
+export async function textLines(content, column, style) {
   if (!content) return [];
-  const { font, bold, letterSpacing, size, color, align = 'left' } = style;
-  const lines = await shapeLines(content, { font, bold, letterSpacing, maxWidth: width / size });
-  return lines.map((line) => {
-    const left = x + (width - line.width * size) * ALIGN_SHARES[align];
-    const mark = { line, x: left, y: size * BASELINE, size, color, bold };
-    return { height: size * LEADING, marks: [mark] };
-  });
+  const lines = await shapeLines(content, { ...style, maxWidth: column.width / style.size });
+  return lines.map((line) => lineBlock(line, column, style));
 }
 
 export const text = async (content, column, style) =>
   stack(await textLines(content, column, style));
 
-export async function textWidth(content, { font, bold, letterSpacing, size }) {
-  const lines = await shapeLines(content, { font, bold, letterSpacing });
-  return Math.max(...lines.map((line) => line.width)) * size;
-}
+export const textWidth = async (content, style) =>
+  (await shapeLine(content, style)).width * style.size;
 
 /** Text on one line, made smaller if the column is too narrow for it. */
 export async function figure(content, column, style) {
-  const shrink = Math.min(1, column.width / (await textWidth(content, style)));
-  return text(content, column, { ...style, size: style.size * shrink });
+  const line = await shapeLine(content, style);
+  return lineBlock(line, column, {
+    ...style,
+    size: Math.min(style.size, column.width / line.width),
+  });
 }
 
 export function box({ x, width }, height, fill, radius = 0) {

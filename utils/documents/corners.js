@@ -40,6 +40,12 @@ export function isUsableOutline(corners, { width, height }) {
   });
 }
 
+/** The page's corners with one moved, or unchanged if the outline would then cross or collapse. */
+export function moveCorner(page, index, to) {
+  const moved = page.corners.map((corner, at) => (at === index ? keepInside(to, page) : corner));
+  return isUsableOutline(moved, page) ? moved : page.corners;
+}
+
 /** The outline, started at the corner that best keeps the top edge running as `like`'s does. */
 export function orientLike(corners, [from, to]) {
   const agreement = ([a, b]) =>

@@ -11,7 +11,9 @@ const MOST_CORNER_COSINE = Math.cos((45 * Math.PI) / 180);
 const GAP_COST = 0.8;
 const RUN_ON_COST = 2;
 const RUN_ON_LENGTH = 12;
+const FAR_RUN_ON_COST = 0.6;
 const DARK_INSIDE_WORTH = 0.6;
+const CUT_OFF_WORTH = 0.6;
 
 // A page that is darker than its ground or runs out of the photo needs more proof, since a table or
 // a band of text on a flat scan looks much the same, and cropping to it would lose the rest.
@@ -26,10 +28,16 @@ function candidateSides(pixels) {
   const sides = strongestLines(gradients, LINE_BUDGET).flatMap((line) => {
     const sums = supportAlong(line, gradients, reach);
     const upTo = (position) => sums[reach + Math.round(position)];
+    const total = sums[sums.length - 1];
     const reversed = { nx: -line.nx, ny: -line.ny, offset: -line.offset };
     return [
-      { ...line, worth: 1, support: (from, to) => upTo(to) - upTo(from) },
-      { ...reversed, worth: DARK_INSIDE_WORTH, support: (from, to) => upTo(-from) - upTo(-to) },
+      { ...line, total, worth: 1, support: (from, to) => upTo(to) - upTo(from) },
+      {
+        ...reversed,
+        total,
+        worth: DARK_INSIDE_WORTH,
+        support: (from, to) => upTo(-from) - upTo(-to),
+      },
     ];
   });
   // Where a page runs out of the photo, the photo's border stands in for its side.
@@ -53,7 +61,7 @@ function cornerOf(a, b, { width, height }) {
 }
 
 /** The score of a side between two corners, or null if it can't be a page's. */
-function scoreSide({ nx, ny, worth, support }, start, end) {
+function scoreSide({ nx, ny, worth, total, support }, start, end) {
   const from = end[1] * nx - end[0] * ny;
   const to = start[1] * nx - start[0] * ny;
   if (to - from < 2 * RUN_ON_LENGTH) return null;
@@ -61,7 +69,8 @@ function scoreSide({ nx, ny, worth, support }, start, end) {
   const borne = support(from, to);
   if (borne < LEAST_SIDE_SUPPORT * (to - from)) return null;
   const runOn = support(from - RUN_ON_LENGTH, from - 2) + support(to + 2, to + RUN_ON_LENGTH);
-  return worth * borne - GAP_COST * (to - from - borne) - RUN_ON_COST * runOn;
+  const gaps = to - from - borne;
+  return worth * borne - GAP_COST * gaps - RUN_ON_COST * runOn - FAR_RUN_ON_COST * (total - borne);
 }
 
 function isLikelyPage({ outline, sides, score }, pixels) {
@@ -91,17 +100,20 @@ export function findPage(pixels) {
   const followers = corners.map((row) => row.flatMap((corner, index) => (corner ? [index] : [])));
   const between = (before, side, after) =>
     scoreSide(sides[side], corners[before][side], corners[side][after]);
-  let best = { score: 0, outline: null };
+  let best = { rank: 0, outline: null };
 
   function consider(a, b, c, d, scoreSoFar) {
     const scores = [between(b, c, d), between(c, d, a), between(d, a, b)];
     const score = scoreSoFar + scores[0] + scores[1] + scores[2];
-    if (score <= best.score || scores.includes(null)) return;
+    if (score <= best.rank || scores.includes(null)) return;
     const outline = [corners[d][a], corners[a][b], corners[b][c], corners[c][d]].map((corner) =>
       keepInside(corner, pixels),
     );
     const ownSides = [a, b, c, d].map((index) => sides[index]);
-    if (isLikelyPage({ outline, sides: ownSides, score }, pixels)) best = { score, outline };
+    const rank = ownSides.every((side) => side.support) ? score : score * CUT_OFF_WORTH;
+    if (rank > best.rank && isLikelyPage({ outline, sides: ownSides, score }, pixels)) {
+      best = { rank, outline };
+    }
   }
 
   // Each outline is met once, starting from its side with the lowest index.

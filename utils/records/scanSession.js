@@ -3,6 +3,7 @@ import { PAGE_FILTERS } from '../../constants/documents';
 import { id } from './fields';
 
 const page = z.object({
+  id,
   imageUri: z.string(),
   width: z.number().positive(),
   height: z.number().positive(),

@@ -11,7 +11,7 @@ export function classic(ink, { content }) {
     figures: body,
     strong: { ...body, bold: true, size: 11.5 },
     muted: { ...body, color: ink.muted },
-    label: { ...body, bold: true, size: 8, letterSpacing: 0.1, color: ink.accentText },
+    label: { ...body, bold: true, size: 8, letterSpacing: 0.03, color: ink.accentText },
   };
   const centred = (style, changes) => ({ ...style, ...changes, align: 'center' });
   const doubleRule = (column) =>
@@ -32,7 +32,7 @@ export function classic(ink, { content }) {
       await text(seller.details, content, centred(type.muted, { size: 9.5 })),
     ]);
     const title = stack([
-      await text('INVOICE', content, centred(type.label, { size: 17, letterSpacing: 0.1 })),
+      await text('INVOICE', content, centred(type.label, { size: 17, letterSpacing: 0.05 })),
       await text(standing, content, centred(type.muted)),
     ]);
     const details = together(

@@ -23,7 +23,7 @@ export function modern(ink, { page, content }) {
     figures: body,
     strong: { ...body, bold: true, size: 11 },
     muted: { ...body, color: ink.muted },
-    label: { ...body, bold: true, size: 7.5, letterSpacing: 0.06, color: ink.accentText },
+    label: { ...body, bold: true, size: 7.5, letterSpacing: 0.03, color: ink.accentText },
   };
   const onBand = { ...body, size: 11, color: ink.onAccent };
   const headline = { ...onBand, font: 'montserrat', bold: true, size: 28 };
