@@ -2,7 +2,7 @@
 export const MAX_RECOGNITION_PIXELS = 16_000_000;
 
 /** A word read with less confidence than this is marked for checking. */
-export const DOUBTFUL_BELOW = 0.6;
+export const DOUBTFUL_BELOW = 0.8;
 
 /** Text Result offers at most this many links, addresses and numbers. */
 export const MAX_LINKS = 50;

@@ -86,5 +86,10 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  label: { height: LABEL_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+  label: {
+    height: LABEL_HEIGHT,
+    justifyContent: 'center',
+    alignItems: 'flex-start',
+    paddingHorizontal: SPACE.sm,
+  },
 });

@@ -54,9 +54,10 @@ export default function ResultEditor({ result }) {
       <ChipBar>
         {draft.doubts.length > 0 ? (
           <Chip
-            label={`Check ${countOf(draft.doubts.length, 'word')}`}
+            label={`Check ${draft.doubts.length}`}
+            aria-label={`Check ${countOf(draft.doubts.length, 'doubtful word')}`}
             icon="alert-circle-outline"
-            accessibilityHint="Selects the next doubtful word"
+            accessibilityHint="Selects the next one"
             repeatable
             onPress={() => select(doubtFrom(draft, selection?.end ?? 0))}
           />
@@ -64,7 +65,8 @@ export default function ResultEditor({ result }) {
         <LinksChip text={draft.text} />
         {draft.joints.length > 0 ? (
           <Chip
-            label="Keep line breaks"
+            label="Line breaks"
+            aria-label="Keep line breaks"
             icon={draft.keepsLineBreaks ? 'checkmark' : 'return-down-back'}
             role="switch"
             aria-checked={draft.keepsLineBreaks}

@@ -24,11 +24,9 @@ export function useRecognition() {
 
   async function read(photos) {
     if (!photos?.length) return;
-    setLast({ photos });
     const pages = await run('Recognising text', (task) => recognizePhotos(photos, task));
-    if (!pages) return;
     setLast({ photos, pages });
-    openTextResult({ pages });
+    if (pages) openTextResult({ pages });
   }
 
   async function readFromCamera() {

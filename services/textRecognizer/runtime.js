@@ -1,2 +1,2 @@
 /** Resolves to ONNX Runtime's `{ InferenceSession, Tensor }`. Models run off the JavaScript thread. */
-export const loadRuntime = () => import('onnxruntime-react-native');
+export const loadRuntime = async () => require('onnxruntime-react-native');

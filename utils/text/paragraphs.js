@@ -37,7 +37,8 @@ function wrapsInto(row, next, margin) {
     !next.hasCells &&
     row.right - row.left > MIN_PROSE_WIDTH * row.height &&
     room < (next.line.words[0].text.length + 3) * charWidth &&
-    /\p{Ll}/u.test(text) &&
+    // An address or a receipt's heading has hardly a word in lower case.
+    (goesOn || text.match(/ \p{Ll}/gu)?.length >= 2) &&
     (!AMOUNT_AT_END.test(text) || goesOn) &&
     !LIST_ITEM.test(next.line.text) &&
     // What belongs to a list item is indented or goes on in mid-sentence.
