@@ -2,6 +2,7 @@ import { checkpoint } from '../../utils/tasks';
 import { angleOf, heightOf, turned, widthOf } from '../../utils/text/boxes';
 import { arrangeBlocks } from '../../utils/text/readingOrder';
 import { spellLines } from '../../utils/text/spelling';
+import { withoutEchoes } from '../../utils/text/withoutEchoes';
 import { findLines } from './findLines';
 import { loadModels } from './models';
 import { openPage } from './pagePixels';
@@ -53,7 +54,7 @@ export async function recognize(location, task) {
       const line = await readBox(page, box, angle);
       if (isText(line)) lines.push(scaledBy(1 / scale, line));
     }
-    return arrangeBlocks(spellLines(lines), angle);
+    return arrangeBlocks(withoutEchoes(spellLines(lines)), angle);
   } finally {
     image.dispose();
   }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { boxOf } from '../../../utils/text/boxes';
 import { plainText } from '../../../utils/text/plainText';
 import { arrangeBlocks } from '../../../utils/text/readingOrder';
+import { withoutEchoes } from '../../../utils/text/withoutEchoes';
 import { lineAt } from '../../support/recognizedLines';
 
 /** Lines set one under another from `top`. */
@@ -104,4 +105,9 @@ test('every line is kept exactly once, wherever it lies', () =>
 test("a block's box surrounds its lines", () => {
   const [block] = arrangeBlocks([lineAt('Dear all,', 10, 5), lineAt('Hello', 10, 27)], 0);
   expect(block.box).toEqual(boxOf({ left: 10, top: 5, right: 100, bottom: 47 }));
+});
+
+test('a letter that two overlapping boxes both read is kept once', () => {
+  const lines = [lineAt('a Second', 0, 0), lineAt('d line b', 70, 0)];
+  expect(plainText(arrangeBlocks(withoutEchoes(lines), 0))).toBe('a Second line b');
 });
