@@ -1,4 +1,4 @@
-export const isPng = (bytes) => bytes[0] === 0x89 && bytes[1] === 0x50;
+const isPng = (bytes) => bytes[0] === 0x89 && bytes[1] === 0x50;
 
 export const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8;
 
