@@ -1,22 +1,27 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 import { WHITE } from '../../utils/colors/colors';
+import { chequers } from '../../utils/scene/chequers';
 import Icon from '../Icon';
 import SceneView from '../SceneView';
 
-/** A preview's scene on white, as the scan check sees it, fitted to a box. A sample is faded. */
+const onChequers = (scene) =>
+  scene.nodes[0]?.isBackground ? scene : { ...scene, nodes: [...chequers(scene), ...scene.nodes] };
+
+/** A preview's scene, on chequers if it is transparent, fitted to a box. A sample is faded. */
 export default function PreviewPicture({ preview, width, height }) {
   const { scene, error, isFaded } = preview;
   const { colors } = useTheme();
+  const shown = useMemo(() => scene && onChequers(scene), [scene]);
   const scale = scene && Math.min(width / scene.width, height / scene.height);
-  const paper = { backgroundColor: WHITE, outlineColor: colors.border };
   return (
     <View style={[styles.box, { width, height }, !scene && { backgroundColor: colors.field }]}>
       {scene ? (
-        <View style={[styles.paper, paper]}>
+        <View style={[styles.paper, { backgroundColor: WHITE, outlineColor: colors.border }]}>
           <View style={isFaded && styles.faded}>
-            <SceneView scene={scene} width={scene.width * scale} />
+            <SceneView scene={shown} width={scene.width * scale} />
           </View>
         </View>
       ) : null}
