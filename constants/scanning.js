@@ -12,6 +12,7 @@ export const MAX_ZOOM = 0.6;
 export const ZOOM_STEP = 0.15;
 
 /** The long sides, in pixels, at which a picture is searched before its full size. */
+export const GLANCE_PX = 480;
 export const FIRST_LOOK_PX = 960;
 export const SECOND_LOOK_PX = 2000;
 

@@ -19,6 +19,12 @@ export default function ScanImageScreen() {
   const { showScan } = useShowScan();
   const chooseLabel = image ? 'Choose another image' : 'Choose an image';
 
+  async function findMore() {
+    const found = await lookCloser();
+    if (found?.length <= codes.length)
+      showToast({ title: 'Nothing more was found', tone: 'muted' });
+  }
+
   if (codes.length === 0) {
     return (
       <Page
@@ -31,14 +37,13 @@ export default function ScanImageScreen() {
           icon="search-outline"
           title={image ? 'No code found' : 'No image chosen'}
           hint="Use a sharp picture that shows the whole code, with a little space around it."
-        />
+        >
+          {image && !isThorough ? (
+            <Button title="Look closer" icon="search" variant="plain" onPress={findMore} />
+          ) : null}
+        </EmptyState>
       </Page>
     );
-  }
-
-  async function findMore() {
-    const found = await lookCloser();
-    if (found?.length <= codes.length) showToast({ title: 'No more codes found', tone: 'muted' });
   }
 
   return (

@@ -18,8 +18,7 @@ export function useImageSearch() {
       decodeAll(image.uri, task, { isThorough }),
     );
     if (!codes) return undefined;
-    // A search that finds nothing has already tried everything.
-    useImageScan.setState({ image, codes, isThorough: isThorough || codes.length === 0 });
+    useImageScan.setState({ image, codes, isThorough });
     if (codes.length > 0) hapticSuccess();
     return codes;
   }

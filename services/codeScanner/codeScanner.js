@@ -17,10 +17,12 @@ export const decodeAll = (location, task, { isThorough = false } = {}) =>
   withImage(loadImage(location), async (image) => {
     let readings = [];
     let progress = 0;
-    for (const step of searchSteps(image)) {
+    for (const { run, isGlance } of searchSteps(image, isThorough)) {
       await checkpoint(task, progress, progress > 0 ? 'Looking closer' : undefined);
-      readings = (await step()).reduce(withReading, readings);
-      if (!isThorough && trustedCodes(readings).length > 0) break;
+      readings = (await run()).reduce(withReading, readings);
+      const count = trustedCodes(readings).length;
+      // Where a glance shows several codes, a proper look is likely to show more.
+      if (!isThorough && (isGlance ? count === 1 : count > 0)) break;
       progress += (1 - progress) * SHARE_OF_A_STEP;
     }
     return inReadingOrder(trustedCodes(readings)).map(({ support, ...code }) => code);

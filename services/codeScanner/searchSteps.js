@@ -20,27 +20,33 @@ const placedInPicture = (view, reading) => ({
 });
 
 /**
- * The ways of searching an image, likeliest and cheapest first. Each step resolves to readings
- * `{ format, text, corners, support }`; later steps are worked out only if they are reached.
+ * The ways of searching an image, likeliest and cheapest first. Each step's `run` resolves to
+ * readings `{ format, text, corners, support }`. A step is worked out only if it is reached.
  */
-export function* searchSteps(image) {
+export function* searchSteps(image, isThorough) {
   const size = { width: image.width(), height: image.height() };
   const first = views.firstView(size);
   let firstPixels;
 
-  const look = (view) => async () => {
+  async function read(view) {
     const pixels = await renderView(image, view);
-    firstPixels ??= pixels;
+    if (view === first) firstPixels = pixels;
     return (await readSymbols(pixels, view.options)).map((one) => placedInPicture(view, one));
-  };
+  }
+  const look = (view) => ({ run: () => read(view) });
+
+  const glance = async () => (await Promise.all(views.glanceViews(size).map(read))).flat();
+  if (!isThorough) yield { run: glance, isGlance: true };
   yield look(first);
 
   const grey = greyOf(firstPixels);
   const places = findStripes(grey, STRIPED_PLACES);
-  const fit = (place) => () => {
-    const reading = readBlurredEan(grey, place);
-    return reading ? [placedInPicture(first, { ...reading, support: SUPPORT_OF_A_FIT })] : [];
-  };
+  const fit = (place) => ({
+    run() {
+      const reading = readBlurredEan(grey, place);
+      return reading ? [placedInPicture(first, { ...reading, support: SUPPORT_OF_A_FIT })] : [];
+    },
+  });
   const straighten = ({ x, y, angle }) =>
     views.straightenedViews(size, inPicture(first, [x, y]), (angle * 180) / Math.PI);
 
@@ -50,6 +56,6 @@ export function* searchSteps(image) {
     ...places.flatMap(straighten),
     ...views.closerViews(size),
     ...views.restoredViews(size),
-    ...views.tileViews(size),
+    ...views.tileViews(size, isThorough),
   ].map(look);
 }

@@ -164,7 +164,7 @@ test('an encrypted code opens through the phone’s cipher', async () => {
   await screen.findByLabelText('Turn torch on');
   await see(EVENTS.qr(payload));
   await fireEvent.changeText(await screen.findByLabelText('Passphrase'), 'secret1');
-  await tap('Decrypt');
+  await act(() => screen.getByLabelText('Passphrase').props.onSubmitEditing());
   await tap('Open map');
   expect(openLink.mock.calls[0][0]).toMatch(Platform.OS === 'ios' ? /^maps:/ : /^geo:/);
   expect(scans()).toEqual([['qr', payload]]);
