@@ -26,9 +26,10 @@ test('a QR code is encrypted with the phone’s cipher', async () => {
   await fireEvent.press(screen.getByRole('switch', { name: 'Encrypt' }));
   await type('Passphrase', 'secret1');
   await type('Repeat passphrase', 'secret1');
-  await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
-
-  const { payload } = await act(() => finished);
+  const { payload } = await act(async () => {
+    await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+    return finished;
+  });
   expect(await decrypt(payload, 'secret1')).toBe('https://example.com');
 });
 
