@@ -33,8 +33,8 @@ export default function CornerEditor({ page, onChange }) {
 
     return (
       <>
-        <View style={[styles.photo, { left, top }]}>
-          <StoredImage location={page.imageUri} label="The photo" style={size} />
+        <View accessible role="img" aria-label="The photo" style={[styles.photo, { left, top }]}>
+          <StoredImage location={page.imageUri} style={size} />
           <Svg {...size} style={StyleSheet.absoluteFill}>
             <Path
               d={rectPath(0, 0, size.width, size.height) + outline}
