@@ -16,7 +16,7 @@ export const DEFAULT_TERM_DAYS = 14;
 export const INVOICE_DEFAULTS = {
   taxRate: 0,
   currency: 'USD',
-  accent: '#1D4ED8',
+  accent: '#0062CC',
   layout: 'modern',
 };
 

@@ -8,7 +8,7 @@ import { keepPdf } from '../../stores/pdfDocActions';
 import { setScanStatus } from '../../stores/scanActions';
 import { stepOf } from '../../utils/tasks';
 
-/** The three ways out of a scan. `onDone` is called when one of them has succeeded. */
+/** The three ways out of a scan. `onDone` is called when one of them has run its course. */
 export function useScanExport({ id, pages }, name, onDone) {
   const router = useRouter();
   const run = useTask();
@@ -39,8 +39,8 @@ export function useScanExport({ id, pages }, name, onDone) {
   /** `deliver(files)` resolves to true once the files are saved. */
   async function asImages(deliver) {
     const files = await run('Making the images', (task) => finishPages(pages, { name }, task));
-    if (!files || !(await deliver(files))) return;
-    setScanStatus(id, 'exported');
+    if (!files) return;
+    if (await deliver(files)) setScanStatus(id, 'exported');
     onDone();
   }
 

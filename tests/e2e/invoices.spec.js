@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import QRCode from 'qrcode';
 import { expect, test } from './support/app';
 
 async function newInvoice(app) {
@@ -79,21 +80,21 @@ test('a doubtful price is asked about, and a draft is guarded, previewed and kep
   await expect(app.heading('No invoices yet')).toBeVisible();
 });
 
-test('a code from the Library is printed on the invoice, and scans', async ({ app }) => {
-  await app.open('/create');
-  await app.tap('Barcode');
-  await app.field('Value').fill('400638133393');
-  await app.tap('Save');
-  await expect(app.text(/^Saved/)).toBeVisible();
+test('a scanned code is printed on the invoice, and scans from it', async ({ app, page }) => {
+  const reference = 'Pay to account 0042';
+  await app.showCamera(await QRCode.toBuffer(reference, { width: 440 }));
+  await app.open('/');
+  await expect(app.text(reference)).toBeVisible();
+  await page.waitForTimeout(1000);
 
   await newInvoice(app);
   await app.field('Line 1 unit price').fill('9');
   await app.tap('Add QR or barcode');
-  await app.tap('4006381333931');
+  await app.tap(reference);
   await expect(app.button('Remove code')).toBeVisible();
   await issue(app);
   const { path } = await app.download('Save PDF');
   execFileSync('pdftoppm', ['-r', '200', '-gray', '-singlefile', path, path]);
   const scanned = execFileSync('zbarimg', ['-q', '--raw', `${path}.pgm`], { stdio: 'pipe' });
-  expect(scanned.toString().trim()).toBe('4006381333931');
+  expect(scanned.toString().trim()).toBe(reference);
 });
