@@ -4,6 +4,7 @@ import { useTask } from '../../hooks/useTask';
 import { decodeAll } from '../../services/codeScanner/codeScanner';
 import { hapticSuccess } from '../../stores/haptics';
 import { useImageScan } from '../../stores/imageScan';
+import { tileViews } from '../../utils/scanning/views';
 import { useShowScan } from './useShowScan';
 
 export function useImageSearch() {
@@ -18,7 +19,9 @@ export function useImageSearch() {
       decodeAll(image.uri, task, { isThorough }),
     );
     if (!codes) return undefined;
-    useImageScan.setState({ image, codes, isThorough });
+    // A miss has been through every step, and only the tiles of a large picture have more to give.
+    const isExhausted = codes.length === 0 && tileViews(image).length === 0;
+    useImageScan.setState({ image, codes, isThorough: isThorough || isExhausted });
     if (codes.length > 0) hapticSuccess();
     return codes;
   }

@@ -153,6 +153,7 @@ test('an image with no code says so, and a closer look finds a code that was too
     { input: await codePng('qr', 'Tiny', { scale: 1 }), left: 2000, top: 300 },
   ]);
   await app.pick('Choose another image', await asFile(desk.png().toBuffer()));
+  await expect(app.heading('Scan Result')).toBeVisible({ timeout: 60_000 });
   await app.tap('Look for more codes');
   await expect(app.heading('2 codes found')).toBeVisible({ timeout: 60_000 });
   await expect(app.button('Tiny')).toBeVisible();
