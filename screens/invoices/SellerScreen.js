@@ -1,15 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
-import Inline from '../../components/Inline';
-import Labelled from '../../components/Labelled';
+import LogoField from '../../components/LogoField';
 import Page from '../../components/Page';
-import StoredImage from '../../components/StoredImage';
 import { LOGO_SIDE } from '../../constants/invoices';
-import { RADIUS } from '../../constants/layout';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePickImages } from '../../hooks/usePickImages';
@@ -17,7 +13,6 @@ import { nextInvoiceNumber } from '../../stores/invoiceActions';
 import { invoices } from '../../stores/invoices';
 import { showToast } from '../../stores/overlays';
 import { sellerProfile } from '../../stores/sellerProfile';
-import { WHITE } from '../../utils/colors/colors';
 import { sellerFormSchema } from '../../utils/invoices/invoiceForm';
 import { formatInvoiceNumber, nextNumber } from '../../utils/invoices/numbering';
 import PartyFields from './PartyFields';
@@ -57,24 +52,12 @@ export default function SellerScreen() {
     <Page title="Seller profile" footer={<Button grow title="Save" onPress={save} />}>
       <Card title="On your invoices" icon="business-outline">
         <PartyFields control={control} nameLabel="Business name" />
-        <Labelled label="Logo" hint="Invoices that are already issued keep the details they had.">
-          {logo.value ? (
-            <Inline>
-              <StoredImage location={logo.value} label="Your logo" style={styles.logo} />
-              <Button grow compact variant="neutral" title="Change" onPress={chooseLogo} />
-              <Button
-                grow
-                compact
-                variant="tinted"
-                tone="danger"
-                title="Remove"
-                onPress={() => logo.onChange(null)}
-              />
-            </Inline>
-          ) : (
-            <Button variant="dashed" icon="image-outline" title="Add logo" onPress={chooseLogo} />
-          )}
-        </Labelled>
+        <LogoField
+          location={logo.value}
+          hint="Invoices that are already issued keep the details they had."
+          onPick={chooseLogo}
+          onRemove={() => logo.onChange(null)}
+        />
       </Card>
       <Card>
         <FormField
@@ -88,7 +71,3 @@ export default function SellerScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  logo: { width: 72, height: 72, borderRadius: RADIUS.chip, backgroundColor: WHITE },
-});

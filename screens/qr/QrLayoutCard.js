@@ -1,13 +1,8 @@
-import { StyleSheet } from 'react-native';
-import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Inline from '../../components/Inline';
-import Labelled from '../../components/Labelled';
+import LogoField from '../../components/LogoField';
 import Segmented from '../../components/Segmented';
 import SliderField from '../../components/SliderField';
-import StoredImage from '../../components/StoredImage';
 import { EC_LEVELS, LOGO_PIXELS, MAX_MARGIN } from '../../constants/codes';
-import { TOUCH_TARGET } from '../../constants/layout';
 import { usePickImages } from '../../hooks/usePickImages';
 import { squareLogo } from '../../services/images/squareLogo';
 import { levelOf } from '../../utils/codes/qrCapacity';
@@ -30,24 +25,11 @@ export default function QrLayoutCard({ style, onChange }) {
 
   return (
     <Card icon="options-outline" title="Logo and layout">
-      <Labelled label="Logo">
-        {style.logoUri ? (
-          <Inline>
-            <StoredImage location={style.logoUri} label="The logo" style={styles.logo} />
-            <Button grow compact variant="neutral" title="Change logo" onPress={pickLogo} />
-            <Button
-              grow
-              compact
-              variant="tinted"
-              tone="danger"
-              title="Remove logo"
-              onPress={() => onChange({ logoUri: null })}
-            />
-          </Inline>
-        ) : (
-          <Button variant="dashed" icon="image-outline" title="Add a logo" onPress={pickLogo} />
-        )}
-      </Labelled>
+      <LogoField
+        location={style.logoUri}
+        onPick={pickLogo}
+        onRemove={() => onChange({ logoUri: null })}
+      />
       <SliderField
         label="Margin"
         value={style.margin}
@@ -70,5 +52,3 @@ export default function QrLayoutCard({ style, onChange }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ logo: { width: TOUCH_TARGET, height: TOUCH_TARGET } });

@@ -16,6 +16,9 @@ test('acceptance check 8: the total is 28.05 and the first number is 00001', asy
   await newInvoice(app);
   await app.tap('Add your details');
   await app.field('Business name').fill('Example Print Studio');
+  const buffer = await QRCode.toBuffer('logo', { width: 120 });
+  await app.pick('Add a logo', { name: 'logo.png', mimeType: 'image/png', buffer });
+  await expect(app.button('Remove logo')).toBeVisible();
   await app.tap('Save');
   await app.field('Buyer name').fill('Łódź Чай');
   await app.field('Line 1 description').fill('Menu cards');
@@ -42,6 +45,7 @@ test('acceptance check 8: the total is 28.05 and the first number is 00001', asy
   ]) {
     expect(text).toContain(words);
   }
+  expect(execFileSync('pdfimages', ['-list', path]).toString()).toMatch(/image +120 +120/);
 
   await app.open('/invoices');
   await expect(app.button('Łódź Чай')).toContainText(/00001Paid\$28\.05/);
