@@ -7,6 +7,8 @@ const WEB_ADDRESS =
   /^(?:(?:https?:\/\/|www\.)[a-z0-9][^\s]*\.[^\s]+|(?:[a-z0-9-]+\.)+(?:com|org|net|edu|gov|info|io|app|eu|uk|de|fr)(?:\.[a-z]{2})?(?:\/\S*)?)$/i;
 const EMAIL_ADDRESS = /^[\w.%+-]+@(?:[a-z0-9-]+\.)+[a-z]{2,}$/i;
 const LABEL = /^(?!https?:)\p{L}[\p{L}-]*:/iu;
+// A till prints each dot so wide that it is read with a space after it.
+const SPACED_ADDRESS = /\bwww\. (?:[a-z0-9-]+\. ?)+[a-z]{2,}\b/g;
 const MAX_ADDRESS_LENGTH = 500;
 
 const NUMBER = /\+?\(?\d[\d ().-]{5,24}\d/g;
@@ -23,7 +25,10 @@ function bare(word) {
 }
 
 function addressesIn(text) {
-  const words = text.split(/\s+/).filter((w) => w.includes('.') && w.length < MAX_ADDRESS_LENGTH);
+  const words = text
+    .replace(SPACED_ADDRESS, (address) => address.replace(/ /g, ''))
+    .split(/\s+/)
+    .filter((w) => w.includes('.') && w.length < MAX_ADDRESS_LENGTH);
   return words.map(bare).flatMap((label) => {
     if (EMAIL_ADDRESS.test(label)) return { label, payload: email.write({ to: label }) };
     const payload = withScheme(label);

@@ -9,6 +9,7 @@ test.each([
   ['(www.example.org)', 'https://www.example.org'],
   ['Web:example.co.uk/menu.', 'https://example.co.uk/menu'],
   ['Write to ada+shop@example.com.', 'mailto:ada%2Bshop@example.com'],
+  ['Shop at www. example. co. uk. Thanks', 'https://www.example.co.uk'],
   ['+44 20 7946 0958', 'tel:+442079460958'],
   ['Office (202) 555-0100 today', 'tel:(202)555-0100'],
   ['Tél. 01 99 00 12 34', 'tel:0199001234'],
