@@ -10,7 +10,6 @@ const ES_PACKAGES = [
   'bwip-js',
   'unpdf',
   'pdfjs-dist',
-  'paddleocr',
   'fontkit',
   'restructure',
   'dfa',

@@ -44,7 +44,9 @@ export default function Page({
         <AppText variant="cardTitle" role="heading" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
-        <View style={[styles.side, styles.actions]}>{actions}</View>
+        <View style={[styles.side, styles.actions]}>
+          {actions || <View style={styles.noAction} />}
+        </View>
       </View>
       {pinned}
       {scroll ? (
@@ -70,11 +72,12 @@ const styles = StyleSheet.create({
   side: {
     flexGrow: 1,
     flexShrink: 0,
-    minWidth: TOUCH_TARGET,
+
     flexDirection: 'row',
     alignItems: 'center',
   },
   actions: { justifyContent: 'flex-end' },
+  noAction: { width: TOUCH_TARGET },
   title: { flexShrink: 1 },
   content: { flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
   footer: {

@@ -18,6 +18,7 @@ export default function SliderField({
   onCommit,
 }) {
   const { colors } = useTheme();
+  const valueAt = (offset) => Number((min + offset).toFixed(4));
   const shown = (
     <AppText variant="control" tone="accent">
       {format(value)}
@@ -27,13 +28,14 @@ export default function SliderField({
     <Labelled label={label} aside={shown} hint={hint} style={styles.field}>
       <Slider
         accessibilityLabel={label}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
+        // The library reads a value of 0 as its minimum, so its range starts at 0.
+        value={value - min}
+        minimumValue={0}
+        maximumValue={max - min}
         step={step}
         tapToSeek
-        onValueChange={onChange}
-        onSlidingComplete={onCommit}
+        onValueChange={(offset) => onChange?.(valueAt(offset))}
+        onSlidingComplete={(offset) => onCommit?.(valueAt(offset))}
         minimumTrackTintColor={colors.accentFill}
         maximumTrackTintColor={colors.switchOff}
         thumbTintColor={colors.accentFill}

@@ -3,10 +3,13 @@ import { writeBackup } from '../services/backup/writeBackup';
 import * as files from '../services/files/files';
 import { storage } from '../services/storage/storage';
 import { readCollection } from '../utils/records/collectionFile';
+import { saveDraft } from './designDraft';
+import { nextInvoiceNumber } from './invoiceActions';
 import { SAVED_COLLECTIONS, flushCollections, loadCollections } from './savedCollections';
 import { sellerProfile } from './sellerProfile';
 
 export async function makeBackup(task) {
+  await saveDraft();
   await flushCollections();
   return writeBackup(task);
 }
@@ -25,7 +28,7 @@ function sellerDocument(stored) {
   const { items, rejected } = readCollection(stored, sellerProfile);
   const current = sellerProfile.get();
   const profile = items[0] ?? sellerProfile.schema.parse({ id: current.id });
-  const nextInvoiceNo = Math.max(profile.nextInvoiceNo, current.nextInvoiceNo);
+  const nextInvoiceNo = Math.max(profile.nextInvoiceNo, nextInvoiceNumber());
   const version = sellerProfile.migrations.length + 1;
   return { version, items: [{ ...profile, nextInvoiceNo }], rejected };
 }

@@ -16,14 +16,18 @@ export async function shareText(text) {
   else await copyText(text);
 }
 
+/** Like `saveToPhotos`, it resolves to true once the files are saved. */
 export async function saveToFiles(files) {
-  if (await sharing.saveToFiles(files)) showToast({ title: 'Saved', detail: describe(files) });
+  const isSaved = await sharing.saveToFiles(files);
+  if (isSaved) showToast({ title: 'Saved', detail: describe(files) });
+  return isSaved;
 }
 
 export const saveToPhotos = (files) =>
   withPhotoAccess(async () => {
     await sharing.saveToPhotos(files);
     showToast({ title: 'Saved to Photos', detail: describe(files) });
+    return true;
   });
 
 export async function copyText(text, title = 'Copied') {

@@ -1,3 +1,5 @@
+import { calendarDateOf, formatDate } from './invoices/calendarDates';
+
 /** "1 page", "2,000 pages" */
 export const countOf = (count, singular, plural = `${singular}s`) =>
   `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? singular : plural}`;
@@ -7,14 +9,10 @@ export function fileSize(bytes) {
   return `${(bytes / 1e6).toFixed(1)} MB`;
 }
 
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
 /** "Today, 14:05" or "3 Feb 2027, 09:30", in local time. */
 export function whenText(timestamp, today = new Date()) {
   const date = new Date(timestamp);
   const day =
-    date.toDateString() === today.toDateString()
-      ? 'Today'
-      : `${date.getDate()} ${MONTHS[date.getMonth()]} ${date.getFullYear()}`;
+    date.toDateString() === today.toDateString() ? 'Today' : formatDate(calendarDateOf(date));
   return `${day}, ${date.toTimeString().slice(0, 5)}`;
 }

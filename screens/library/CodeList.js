@@ -13,19 +13,19 @@ import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { toggleFavorite } from '../../stores/codeActions';
 import { codes } from '../../stores/codes';
 import { folders } from '../../stores/folders';
-import { showUndoToast } from '../../stores/overlays';
 import { filtersWith, searchCodes, titleOf } from '../../utils/library/filters';
 import { countOf } from '../../utils/words';
+import { deleteCode } from './deleteCode';
 import NoCodes from './NoCodes';
 import SelectionBar, { SELECTION_BAR_HEIGHT } from './SelectionBar';
+import StarButton from './StarButton';
 
-const remove = (code) => showUndoToast('Code deleted', codes.remove(code.id), titleOf(code));
-
-export default function CodeList({ query, header, filterId: wantedId, onFilter }) {
+export default function CodeList({ query, header }) {
   const router = useRouter();
   const clearance = useTabBarClearance();
   const allCodes = codes.useAll();
   const allFolders = folders.useAll();
+  const [wantedId, setWantedId] = useState('all');
   const [selection, setSelection] = useState(null);
 
   const filters = useMemo(() => filtersWith(allFolders), [allFolders]);
@@ -75,19 +75,10 @@ export default function CodeList({ query, header, filterId: wantedId, onFilter }
         />
       );
     }
-    const star = (
-      <IconButton
-        icon={code.favorite ? 'star' : 'star-outline'}
-        tone={code.favorite ? 'warning' : 'muted'}
-        label={`${code.favorite ? 'Unstar' : 'Star'} ${titleOf(code)}`}
-        repeatable
-        onPress={() => toggleFavorite(code)}
-      />
-    );
     return (
       <CodeCard
         code={code}
-        trailing={star}
+        trailing={<StarButton code={code} />}
         onPress={() => router.push({ pathname: '/code', params: { id: code.id } })}
         onLongPress={() => toggleSelected(code)}
       />
@@ -96,7 +87,7 @@ export default function CodeList({ query, header, filterId: wantedId, onFilter }
 
   const controls = (
     <View>
-      <ChipGroup scroll options={options} value={filterId} onChange={onFilter}>
+      <ChipGroup scroll options={options} value={filterId} onChange={setWantedId}>
         <Chip label="Folders" icon="create-outline" onPress={() => router.push('/folders')} />
       </ChipGroup>
       <Inline gap={0} style={styles.summary}>
@@ -142,7 +133,7 @@ export default function CodeList({ query, header, filterId: wantedId, onFilter }
         }
         renderItem={renderCode}
         labelOf={titleOf}
-        onDelete={remove}
+        onDelete={deleteCode}
         onFavorite={toggleFavorite}
         bottomPadding={clearance + (selection ? SELECTION_BAR_HEIGHT : 0)}
       />
