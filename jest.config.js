@@ -44,7 +44,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
-  moduleNameMapper: { ...moduleNameMapper, '^react-native-quick-crypto$': 'node:crypto' },
+  moduleNameMapper,
   transform: { ...assetTransform, '\\.mjs$': '<rootDir>/tests/support/sourceTransform.js' },
   transformIgnorePatterns: [
     allBut([...ES_PACKAGES, ...PHONE_PACKAGES]),

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { showError } from '../stores/overlays';
 
 const DOUBLE_TAP_MS = 350;
+const SWIPE_DISTANCE = 30;
 
 /**
  * The base of every control. A failure of `onPress` is shown. Unless it is `repeatable`, a tap is
@@ -19,7 +20,13 @@ export default function Tappable({
 }) {
   const busyUntil = useRef(0);
 
-  async function handlePress() {
+  const downAt = useRef();
+
+  async function handlePress(event) {
+    // A browser reports a click even after the row under the mouse was swiped along with it.
+    const wasSwiped = Math.abs(event?.nativeEvent?.pageX - downAt.current) > SWIPE_DISTANCE;
+    downAt.current = undefined;
+    if (wasSwiped) return;
     const pressedAt = Date.now();
     if (!repeatable && pressedAt < busyUntil.current) return;
     busyUntil.current = Infinity;
@@ -38,6 +45,7 @@ export default function Tappable({
       aria-label={label}
       disabled={disabled}
       onPress={handlePress}
+      onPointerDown={({ nativeEvent }) => (downAt.current = nativeEvent.pageX)}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -13,9 +13,6 @@ async function startLink(app) {
   await app.field('Web address').fill('example.com/menu');
 }
 
-const openSaved = (page, title) =>
-  page.getByRole('button', { name: title }).filter({ visible: true }).first().click();
-
 /** Everything in the browser's sandbox, as text. */
 const storedText = (page) =>
   page.evaluate(async () => {
@@ -37,7 +34,7 @@ test('acceptance check 2: a red URL QR is saved, exported and scanned again', as
   await app.tap('Save');
 
   await expect(app.heading('Library')).toBeVisible();
-  await openSaved(page, LINK);
+  await app.tap(LINK);
   const png = await exportFile(app);
   const { channels } = await sharp(png.bytes).stats();
   expect(channels.slice(0, 3).map(({ min }) => min)).toEqual([0xe1, 0x1d, 0x2e]);
@@ -156,7 +153,7 @@ test('only ciphertext is stored, and it changes only with the content', async ({
   expect(sealed).toMatch(/^QE1:/);
   await app.tap('Save');
 
-  await openSaved(page, 'Encrypted code');
+  await app.tap('Encrypted code');
   await app.tap('Edit');
   await app.option('Style').click();
   await choiceIn(page, 'Foreground', 'Blue').click();
@@ -193,7 +190,7 @@ test('a template holds the content through Export, Save and the Designer', async
   expect([zbarReads(poster), height > width]).toEqual([LINK, true]);
   await app.tap('Save');
 
-  await openSaved(page, LINK);
+  await app.tap(LINK);
   await app.tap('Edit');
   await app.option('Template').click();
   await expect(app.heading('Pizza & Pasta')).toBeVisible();

@@ -6,11 +6,22 @@ const { serveBuild } = require('../../../scripts/serve');
 const { writeCameraFrame } = require('./camera');
 const { launchOptions } = require('./chromium');
 
+const DOUBLE_TAP_MS = 400;
+
 /** What a user does. Screens below the top one stay in the page, so only visible things are found. */
 function userOf(page, cameraFile, testInfo) {
   const byRole = (role, name) =>
     page.getByRole(role, { name, exact: true }).filter({ visible: true }).last();
   const button = (name) => byRole('button', name);
+  const tappedAt = new Map();
+
+  // The app ignores a double tap, and a script can come back to a button that quickly.
+  async function tap(name) {
+    const pause = (tappedAt.get(name) ?? 0) + DOUBLE_TAP_MS - Date.now();
+    if (pause > 0) await page.waitForTimeout(pause);
+    await button(name).click();
+    tappedAt.set(name, Date.now());
+  }
 
   return {
     button,
@@ -19,7 +30,7 @@ function userOf(page, cameraFile, testInfo) {
     heading: (name) => byRole('heading', name),
     text: (text) => page.getByText(text).filter({ visible: true }).last(),
     field: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last(),
-    tap: (name) => button(name).click(),
+    tap,
     tab: (name) => byRole('tab', name).click(),
 
     /** Starts the app, or restarts it with what it has stored. */
@@ -33,7 +44,7 @@ function userOf(page, cameraFile, testInfo) {
 
     /** Taps a button that opens a picker, and picks paths or `{ name, mimeType, buffer }`s. */
     async pick(name, files) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(name).click()]);
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(name)]);
       await chooser.setFiles(files);
     },
 
@@ -41,7 +52,7 @@ function userOf(page, cameraFile, testInfo) {
     async download(name) {
       const [download] = await Promise.all([
         page.waitForEvent('download', { timeout: 120_000 }),
-        button(name).click(),
+        tap(name),
       ]);
       const path = testInfo.outputPath(`${Date.now()}`, download.suggestedFilename());
       await download.saveAs(path);
