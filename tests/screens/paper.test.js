@@ -9,8 +9,14 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePick
   open: (options) => mockDialog.open(options),
 }));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
 
 test("the system's date picker gives the calendar day that was chosen, even late at night", async () => {
   const chosen = new Date(2027, 2, 31, 23, 30);
