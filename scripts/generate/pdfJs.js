@@ -31,6 +31,14 @@ const EDITS = [
   ['else if(!u){let e=getStandardFontName(', 'else if(!u&&!i){let e=getStandardFontName('],
 ];
 
+// pdfjs-dist's Liberation Sans is under the GPL. Arimo has its widths, and is under the OFL.
+const ARIMO_STYLES = {
+  Regular: '400Regular',
+  Italic: '400Regular_Italic',
+  Bold: '700Bold',
+  BoldItalic: '700Bold_Italic',
+};
+
 const ENTRY = `
   import jbig2 from './pdfjs-jbig2_nowasm_fallback.mjs';
   import openjpeg from './pdfjs-openjpeg_nowasm_fallback.mjs';
@@ -63,33 +71,43 @@ async function bundle(library) {
   return `${OPENING}\n${outputFiles[0].text}return pdfjs;\n};\n`;
 }
 
-/** The character maps and standard fonts as one file, with each one's `[start, end]`. */
-function dataPack(root) {
+/** `[name, path]` of the character maps and standard fonts, named as pdf.js asks for them. */
+function dataFiles() {
+  const root = dirname(require.resolve('pdfjs-dist/package.json'));
+  const inFolder = (folder, extension) =>
+    readdirSync(join(root, folder))
+      .filter((name) => name.endsWith(extension))
+      .map((name) => [name, join(root, folder, name)]);
+  const sans = Object.entries(ARIMO_STYLES).map(([style, face]) => [
+    `LiberationSans-${style}.ttf`,
+    require.resolve(`@expo-google-fonts/arimo/${face}/Arimo_${face}.ttf`),
+  ]);
+  return [...inFolder('cmaps', '.bcmap'), ...inFolder('standard_fonts', '.pfb'), ...sans];
+}
+
+/** The data files as one, with each one's `[start, end]`. */
+function dataPack() {
   const index = {};
   const parts = [];
   let size = 0;
-  for (const folder of ['cmaps', 'standard_fonts']) {
-    for (const name of readdirSync(join(root, folder)).filter((file) => file.includes('.'))) {
-      parts.push(readFileSync(join(root, folder, name)));
-      index[name] = [size, (size += parts.at(-1).length)];
-    }
+  for (const [name, path] of dataFiles()) {
+    parts.push(readFileSync(path));
+    index[name] = [size, (size += parts.at(-1).length)];
   }
   return { index, bytes: Buffer.concat(parts) };
 }
 
 module.exports = async ({ bundled }) => {
   const library = require.resolve('unpdf/pdfjs');
-  const dataRoot = dirname(require.resolve('pdfjs-dist/package.json'));
-  const hash = require('node:crypto').createHash('sha256');
-  const inputs = [__filename, library, join(dataRoot, 'package.json')];
-  inputs.forEach((input) => hash.update(readFileSync(input)));
+  const { index, bytes } = dataPack();
+  const hash = require('node:crypto').createHash('sha256').update(bytes);
+  [__filename, library].forEach((input) => hash.update(readFileSync(input)));
   const header = `// Generated from inputs ${hash.digest('hex')}\n`;
   const folder = join(bundled, 'pdf');
   const code = join(folder, 'pdfJs.js');
   if (existsSync(code) && readFileSync(code, 'utf8').startsWith(header)) return;
 
   mkdirSync(folder, { recursive: true });
-  const { index, bytes } = dataPack(dataRoot);
   writeFileSync(join(folder, 'data.bin'), bytes);
   writeFileSync(join(folder, 'dataIndex.json'), JSON.stringify(index));
   writeFileSync(code, header + (await bundle(library)));

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PDFHexString, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
 import { readBytes } from '../../../services/files/files';
@@ -143,13 +144,24 @@ describe('fonts that are not embedded', () => {
       })),
     );
 
-  test.each(['Times-Roman', 'Courier', 'Symbol', 'UnknownGrotesk-Bold'])(
-    '%s is drawn',
-    async (BaseFont) => {
-      const path = await pageIn({ Subtype: 'Type1', BaseFont }, '(Hello)');
-      expect(await inkIn(await pictureOf(path, 1, { size: { width: 200 } }))).toBeGreaterThan(250);
-    },
-  );
+  test('no bundled stand-in is under the GPL', () => {
+    const pack = readFileSync(require.resolve('../../../generated/pdf/data.bin'), 'latin1');
+    const strings = pack.replaceAll('\0', '');
+    expect(strings.includes('The Arimo Project Authors')).toBe(true);
+    expect(strings.includes('Red Hat')).toBe(false);
+  });
+
+  test.each([
+    'Helvetica',
+    'Arial-BoldItalicMT',
+    'Times-Roman',
+    'Courier',
+    'Symbol',
+    'UnknownGrotesk-Bold',
+  ])('%s is drawn', async (BaseFont) => {
+    const path = await pageIn({ Subtype: 'Type1', BaseFont }, '(Hello)');
+    expect(await inkIn(await pictureOf(path, 1, { size: { width: 200 } }))).toBeGreaterThan(250);
+  });
 
   test('composite Arial is drawn by its characters, not by its glyph numbers', async () => {
     const pictureWith = async (code, text) => {
