@@ -38,6 +38,14 @@ const inNode = (displayName, folder) => ({
   setupFiles: ['<rootDir>/tests/support/seedProperties.js'],
 });
 
+const SCRIPTS = '\\.[jt]sx?$';
+
+// Metro turns import() into a call of its own. Under jest, Babel must turn it into require().
+function babelWithImports(platform) {
+  const [babelJest, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
+  return [babelJest, { ...options, plugins: ['dynamic-import-node'] }];
+}
+
 /** Screens and the phone adapters, with native modules mocked. */
 const onPhone = (platform) => ({
   displayName: platform,
@@ -45,7 +53,11 @@ const onPhone = (platform) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
   moduleNameMapper,
-  transform: { ...assetTransform, '\\.mjs$': '<rootDir>/tests/support/sourceTransform.js' },
+  transform: {
+    ...assetTransform,
+    '\\.mjs$': '<rootDir>/tests/support/sourceTransform.js',
+    [SCRIPTS]: babelWithImports(platform),
+  },
   transformIgnorePatterns: [
     allBut([...ES_PACKAGES, ...PHONE_PACKAGES]),
     '/node_modules/react-native-reanimated/plugin/',

@@ -2,9 +2,6 @@ import { router } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { saveCode } from '../../stores/codeActions';
 
-jest.mock('../../services/cipher/cryptoLibrary', () =>
-  require('../../services/cipher/cryptoLibrary.node'),
-);
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,

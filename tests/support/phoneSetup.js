@@ -4,6 +4,8 @@
 jest.mock('../../services/pixels/skia', () => require('../../services/pixels/skia.node'));
 jest.mock('../../services/assets/readAsset', () => require('../../services/assets/readAsset.node'));
 
+jest.mock('react-native-quick-crypto', () => require('node:crypto'));
+
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
   return {
