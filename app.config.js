@@ -38,7 +38,7 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/images/favicon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-dev-client',
     'react-native-quick-crypto',
