@@ -3,10 +3,7 @@ const { createServer } = require('node:http');
 const { join } = require('node:path');
 const serve = require('serve-handler');
 
-const options = {
-  public: join(__dirname, '../dist'),
-  rewrites: [{ source: '**', destination: '/index.html' }],
-};
+const options = { public: join(__dirname, '../dist') };
 
 /** Resolves to `{ server, url }`. Port 0 takes any free one. */
 function serveBuild(port = 0) {
