@@ -1,8 +1,12 @@
-import { calendarDateOf, formatDate } from './invoices/calendarDates';
+import { calendarDateOf, formatDate } from './calendarDates';
+
+/** "1234567.8901" as "1,234,567.8901". */
+export const withThousands = (number) =>
+  String(number).replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 /** "1 page", "2,000 pages" */
 export const countOf = (count, singular, plural = `${singular}s`) =>
-  `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? singular : plural}`;
+  `${withThousands(count)} ${count === 1 ? singular : plural}`;
 
 export function fileSize(bytes) {
   if (bytes < 1e6) return `${Math.max(1, Math.round(bytes / 1e3))} KB`;

@@ -6,7 +6,7 @@ import SwitchRow from '../../components/SwitchRow';
 import TextField from '../../components/TextField';
 import { PAPERS } from '../../constants/export';
 import { canSaveToPhotos, saveToFiles, saveToPhotos } from '../../stores/deliver';
-import { formatDate, today } from '../../utils/invoices/calendarDates';
+import { formatDate, today } from '../../utils/calendarDates';
 import { countOf } from '../../utils/words';
 import { useScanExport } from './useScanExport';
 

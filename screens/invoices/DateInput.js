@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { Platform } from 'react-native';
 import Button from '../../components/Button';
 import { useTheme } from '../../contexts/theme';
-import { calendarDateOf, formatDate, noonOn } from '../../utils/invoices/calendarDates';
+import { calendarDateOf, formatDate, noonOn } from '../../utils/calendarDates';
 
 /** A calendar date in the system's own picker: a control on iOS, a dialog on Android. */
 export default function DateInput({ label, value, onChange }) {

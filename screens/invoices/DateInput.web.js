@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { TYPE } from '../../constants/typography';
 import { useTheme } from '../../contexts/theme';
-import { isCalendarDate } from '../../utils/invoices/calendarDates';
+import { isCalendarDate } from '../../utils/calendarDates';
 
 export default function DateInput({ label, value, onChange }) {
   const { colors, isDark } = useTheme();

@@ -3,7 +3,7 @@ import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
 import Labelled from '../../components/Labelled';
 import { PAYMENT_TERMS_DAYS } from '../../constants/invoices';
-import { addDays, daysBetween } from '../../utils/invoices/calendarDates';
+import { addDays, daysBetween } from '../../utils/calendarDates';
 import DateInput from './DateInput';
 
 const TERMS = PAYMENT_TERMS_DAYS.map((days) => ({

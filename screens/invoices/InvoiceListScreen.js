@@ -13,7 +13,7 @@ import { deleteDraft } from '../../stores/invoiceActions';
 import { invoices } from '../../stores/invoices';
 import { showUndoToast } from '../../stores/overlays';
 import { formatMoney } from '../../utils/invoices/amounts';
-import { formatDate } from '../../utils/invoices/calendarDates';
+import { formatDate } from '../../utils/calendarDates';
 import { invoiceTitle } from '../../utils/invoices/numbering';
 import { totalsOf } from '../../utils/invoices/totals';
 import StatusBadge from './StatusBadge';

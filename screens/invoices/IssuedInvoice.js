@@ -8,7 +8,7 @@ import { SPACE } from '../../constants/layout';
 import { setPaid } from '../../stores/invoiceActions';
 import { showToast } from '../../stores/overlays';
 import { formatMoney } from '../../utils/invoices/amounts';
-import { formatDate } from '../../utils/invoices/calendarDates';
+import { formatDate } from '../../utils/calendarDates';
 import { invoiceTitle } from '../../utils/invoices/numbering';
 import { totalsOf } from '../../utils/invoices/totals';
 import InvoicePages from './InvoicePages';

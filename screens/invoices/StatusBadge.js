@@ -1,6 +1,6 @@
 import Badge from '../../components/Badge';
 import { INVOICE_STATUSES } from '../../constants/invoices';
-import { today } from '../../utils/invoices/calendarDates';
+import { today } from '../../utils/calendarDates';
 
 export default function StatusBadge({ invoice, withNumber }) {
   const { label, tone } = INVOICE_STATUSES[invoice.status];

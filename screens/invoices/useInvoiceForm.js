@@ -12,7 +12,7 @@ import {
 import { invoices } from '../../stores/invoices';
 import { confirm, showToast, showUndoToast } from '../../stores/overlays';
 import { sellerProfile } from '../../stores/sellerProfile';
-import { today } from '../../utils/invoices/calendarDates';
+import { today } from '../../utils/calendarDates';
 import { blankForm, formOf, invoiceFormSchema } from '../../utils/invoices/invoiceForm';
 import { formatInvoiceNumber, issueWarning } from '../../utils/invoices/numbering';
 

@@ -1,4 +1,5 @@
 import { Big } from 'big.js';
+import { withThousands } from '../words';
 import { CURRENCY_SIGNS, minorUnitOf } from './currencies';
 
 // Thousands in threes, or in the Indian manner: 1,00,000.
@@ -44,9 +45,7 @@ export function typedForm(value, leastDecimals = 0) {
 }
 
 export const formatNumber = (value, leastDecimals = 0) =>
-  withDecimals(value, leastDecimals).replace(/^\d+/, (whole) =>
-    whole.replace(/\B(?=(\d{3})+$)/g, ','),
-  );
+  withThousands(withDecimals(value, leastDecimals));
 
 /** An amount without its currency. A unit price keeps any decimals beyond the minor unit. */
 export const formatAmount = (value, currency) => formatNumber(value, minorUnitOf(currency));

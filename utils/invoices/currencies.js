@@ -1,4 +1,5 @@
-// ISO 4217 currencies, by the number of decimals in their minor unit.
+// ISO 4217 List One of 2024-06-25, by the number of decimals in the minor unit. Funds, metals, units
+// of account and CUC are left out, and XCG has since taken the place of ANG.
 const CODES_BY_DECIMALS = {
   0: 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF',
   2: `AED AFN ALL AMD AOA ARS AUD AWG AZN BAM BBD BDT BGN BMD BND BOB BRL BSD BTN BWP BYN BZD CAD

@@ -12,7 +12,7 @@ import {
 } from '../../constants/invoices';
 import { invoiceSchema } from '../records/invoice';
 import { formatNumber, readingsOf, typedForm } from './amounts';
-import { addDays, isCalendarDate } from './calendarDates';
+import { addDays, isCalendarDate } from '../calendarDates';
 import { isCurrency, minorUnitOf } from './currencies';
 import { formatInvoiceNumber } from './numbering';
 import { invoiceTotals } from './totals';

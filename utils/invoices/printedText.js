@@ -1,5 +1,5 @@
 import { formatAmount, formatMoney, formatNumber } from './amounts';
-import { formatDate } from './calendarDates';
+import { formatDate } from '../calendarDates';
 import { invoiceTitle } from './numbering';
 import { totalsOf } from './totals';
 

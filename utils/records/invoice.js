@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { INVOICE_LAYOUT_LABELS, INVOICE_STATUSES } from '../../constants/invoices';
-import { isCalendarDate } from '../invoices/calendarDates';
+import { isCalendarDate } from '../calendarDates';
 import { hexColor, id } from './fields';
 
 const calendarDate = z.string().refine(isCalendarDate);

@@ -4,7 +4,7 @@ import {
   daysBetween,
   isCalendarDate,
   noonOn,
-} from '../../../utils/invoices/calendarDates';
+} from '../../../utils/calendarDates';
 import {
   blankForm,
   formOf,
