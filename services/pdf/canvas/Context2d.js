@@ -38,6 +38,10 @@ export class Context2d extends DrawingState {
 
   fill(path = transformed(this.#currentPath, invert(this.state.matrix)), fillRule) {
     this.#drawPath('fill', path, fillRule);
+    if (!path.flatParts) return;
+    // A canvas leaves them blank. In a PDF they are the thinnest lines, as in a table.
+    const hairline = { ...this.state, strokeStyle: this.fillStyle, lineWidth: 0, dashes: [] };
+    this.#drawPath('stroke', path.flatParts, 'nonzero', hairline);
   }
 
   stroke(path) {

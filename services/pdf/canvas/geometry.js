@@ -58,6 +58,9 @@ export class Path2D {
   /** As `Skia.Path.MakeFromCmds` takes them. */
   commands = [];
 
+  /** The rectangles without width or height, which pdf.js gives as closed lines, if there are any. */
+  flatParts;
+
   moveTo(x, y) {
     this.commands.push([MOVE, x, y]);
   }
@@ -75,7 +78,12 @@ export class Path2D {
   }
 
   closePath() {
-    this.commands.push([CLOSE]);
+    const { commands } = this;
+    const [from, to] = [commands[commands.length - 2], commands[commands.length - 1]];
+    if (from?.[0] === MOVE && to[0] === LINE && (from[1] === to[1]) !== (from[2] === to[2])) {
+      (this.flatParts ??= new Path2D()).commands.push(from, to);
+    }
+    commands.push([CLOSE]);
   }
 
   rect(x, y, width, height) {

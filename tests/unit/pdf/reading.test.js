@@ -205,6 +205,14 @@ describe('pictures of pages', () => {
     expect(facts).toMatchObject({ format: 'jpeg', width: 1111, height: 1667 });
   });
 
+  test('a filled rectangle of no width or height is the thinnest line, in its colour', async () => {
+    const path = await onDisk(samples.drawnPdf(['1 0 0 rg 50.5 20 0 160 re 20 99.5 160 0 re f']));
+    const { at } = await colorsOf(await pictureOf(path, 1, { size: { width: 200 } }));
+    const greens = [at(50, 40), at(150, 100), at(52, 40), at(150, 102)].map(([, green]) => green);
+    expect(greens.map((green) => green < 20)).toEqual([true, true, false, false]);
+    expect(at(50, 40)[0]).toBe(255);
+  });
+
   test('a poster is held to 4096 px', async () => {
     const path = await onDisk(
       samples.labelledPdf('A', 1, (_doc, [page]) => page.setSize(14400, 1440)),
