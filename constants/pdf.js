@@ -1,10 +1,24 @@
 export const MAX_PDF_MEGABYTES = 200;
 
+/** What a new file can lose of the one that it was made from, as the user is told. */
+export const LOSSES = {
+  signature:
+    'The digital signature is gone. It may still show on the page, but only the original can be verified.',
+  xfaPages:
+    'The original is an XFA form, which only Adobe’s apps can draw. The new file has the pages shown here, without that form or its answers.',
+  xfaRules:
+    'The original is an XFA form. The new file has its pages and plain fields, without its calculations, its checks or any answers stored only as XFA.',
+  attachments: 'Attached files are left out, as they may tell of other pages.',
+};
+
 /** For saved PDFs and signatures. */
 export const MAX_NAME_LENGTH = 80;
 
 /** Pages become pictures at this resolution, for export and for recognition. */
 export const PAGE_PICTURE = { dotsPerInch: 200, maxSide: 4096, jpegQuality: 90 };
+
+/** Images to PDF keeps this many pixels of a picture's long side: 300 dpi on A4. */
+export const MAX_PAGE_IMAGE_SIDE = 3508;
 
 export const PREVIEW_LONG_SIDE = 1400;
 

@@ -2,6 +2,7 @@ import { saveMedia } from '../services/files/media';
 import { newId } from '../services/random';
 import { AppError } from '../utils/AppError';
 import { now } from '../utils/records/fields';
+import { checkpoint } from '../utils/tasks';
 import { pdfDocs } from './pdfDocs';
 
 async function newPdfDoc({ name, bytes, pageCount }) {
@@ -13,9 +14,12 @@ async function newPdfDoc({ name, bytes, pageCount }) {
 }
 
 /** Saves every `{ name, bytes, pageCount }` or none of them, and returns their PdfDocs. */
-export async function keepPdfs(results) {
+export async function keepPdfs(results, task) {
   const kept = [];
-  for (const result of results) kept.push(await newPdfDoc(result));
+  for (const result of results) {
+    await checkpoint(task);
+    kept.push(await newPdfDoc(result));
+  }
   pdfDocs.replace([...kept, ...pdfDocs.all()]);
   await pdfDocs.flush().catch((error) => {
     // The tool stays open to try again, which must not list the files twice.

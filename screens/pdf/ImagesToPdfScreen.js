@@ -5,6 +5,7 @@ import Page from '../../components/Page';
 import ReorderList from '../../components/ReorderList';
 import Segmented from '../../components/Segmented';
 import { PAPERS } from '../../constants/export';
+import { MAX_PAGE_IMAGE_SIDE } from '../../constants/pdf';
 import { usePickImages } from '../../hooks/usePickImages';
 import { imagesToPdf } from '../../services/pdf/imagesToPdf';
 import { pdfDocs } from '../../stores/pdfDocs';
@@ -26,7 +27,7 @@ export default function ImagesToPdfScreen() {
   const saveResult = useSaveResult(images.length > 0);
 
   async function addImages() {
-    const picked = await pickImages({ multiple: true });
+    const picked = await pickImages({ multiple: true, maxSide: MAX_PAGE_IMAGE_SIDE });
     setImages((before) => [...before, ...picked.map((image) => ({ ...image, id: image.uri }))]);
   }
 

@@ -7,12 +7,13 @@ import { saveToFiles } from '../../stores/deliver';
 import { pdfDocs } from '../../stores/pdfDocs';
 import { docFile } from '../../utils/pdf/savedPdf';
 import { countOf } from '../../utils/words';
+import LossNotice from './parts/LossNotice';
 import PdfDetail from './parts/PdfDetail';
 import PdfList from './parts/PdfList';
 
-/** The saved PDFs whose `ids` are given: one in detail, or several as a list. */
+/** The saved PDFs whose `ids` are given: one in detail, or several as a list. A tool adds their `losses`. */
 export default function PdfResultScreen() {
-  const { ids = '' } = useLocalSearchParams();
+  const { ids = '', losses } = useLocalSearchParams();
   const wanted = useMemo(() => new Set(String(ids).split(',')), [ids]);
   const docs = pdfDocs.useAll().filter((doc) => wanted.has(doc.id));
 
@@ -23,7 +24,8 @@ export default function PdfResultScreen() {
       </Page>
     );
   }
-  if (wanted.size === 1) return <PdfDetail doc={docs[0]} />;
+  const notice = losses ? <LossNotice losses={losses.split(',')} /> : null;
+  if (wanted.size === 1) return <PdfDetail doc={docs[0]} notice={notice} />;
 
   const saveAll = () => saveToFiles(docs.map(docFile));
   return (
@@ -32,7 +34,7 @@ export default function PdfResultScreen() {
       scroll={false}
       footer={<Button grow icon="download-outline" title="Save all to files" onPress={saveAll} />}
     >
-      <PdfList docs={docs} />
+      <PdfList docs={docs} header={notice} />
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { checkpoint } from '../../utils/tasks';
 import { embedPicture } from '../export/pdfPicture';
 import { drawOnPage, newPdf } from '../export/sceneToPdf';
 import { readBytes } from '../files/files';
+import { checkSize } from './checkSize';
 
 /** The paper is turned to suit the picture, which is as large as fits and centred. */
 function layOut(picture, paper) {
@@ -22,6 +23,10 @@ function layOut(picture, paper) {
  * that `width` and `height` count, become an invisible text layer.
  */
 export async function imagesToPdf(images, { pageSize = 'a4' } = {}, task) {
+  await checkSize(
+    images.map(({ uri }) => uri),
+    'image',
+  );
   const doc = await newPdf();
   for (const [index, { uri, width, height, blocks }] of images.entries()) {
     await checkpoint(task, index / images.length, `Page ${index + 1} of ${images.length}`);

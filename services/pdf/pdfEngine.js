@@ -1,22 +1,19 @@
-import { MAX_PDF_MEGABYTES } from '../../constants/pdf';
 import { isTruncated } from '../../utils/pdf/isTruncated';
-import { lockedAgainstChanges, tooLarge, unreadable } from '../../utils/pdf/errors';
+import { lockedAgainstChanges, unreadable } from '../../utils/pdf/errors';
 import { checkpoint, stepOf } from '../../utils/tasks';
-import { readBytes, sizeOf } from '../files/files';
+import { readBytes } from '../files/files';
+import { checkSize } from './checkSize';
 
 // pdf.js reads and pdf-lib writes; each loads on first use. No call changes the file it is given.
-// Those that write resolve to `{ bytes, pageCount }`.
+// Those that write resolve to `{ bytes, pageCount, losses }`, where `losses` are keys of `LOSSES`.
 
-async function checkSize(locations) {
-  const sizes = await Promise.all(locations.map(sizeOf)).catch((error) => {
-    throw unreadable(error);
+const checkPdfs = (locations) =>
+  checkSize(locations, 'PDF').catch((error) => {
+    throw error.code === 'too-large' ? error : unreadable(error);
   });
-  const total = sizes.reduce((sum, size) => sum + size);
-  if (total > MAX_PDF_MEGABYTES * 1e6) throw tooLarge(total, locations.length);
-}
 
 async function readPdf(location) {
-  await checkSize([location]);
+  await checkPdfs([location]);
   const bytes = await readBytes(location);
   if (isTruncated(bytes)) throw unreadable();
   return bytes;
@@ -58,7 +55,7 @@ async function loadToChange(location, task) {
 }
 
 export async function merge(locations, task) {
-  await checkSize(locations);
+  await checkPdfs(locations);
   const { PageCollector } = await import('./writing/PageCollector');
   const collector = await PageCollector.create();
   for (const [index, location] of locations.entries()) {

@@ -42,6 +42,37 @@ test('merged and split pages look exactly as they did, with forms, notes and hid
   expect(after).toEqual(before);
 });
 
+describe('bookmarks and attachments', () => {
+  const contract = (label) => onDisk(samples.bookmarkedPdf(label));
+
+  test('a merge keeps those of every file', async () => {
+    const merged = await merge([await contract('A'), await contract('B')]);
+    const path = await checked(merged);
+    const outline = (label, first) => [
+      `${label} parties ${first}`,
+      `  Seller ${first + 1}`,
+      `    Pay ${first + 2}`,
+      'Closed annexes - +',
+      `  Secret prices ${first + 3}`,
+    ];
+    expect(programs.qpdfBookmarks(path)).toEqual([...outline('A', 1), ...outline('B', 5)]);
+    expect(programs.qpdfAttachments(path)).toEqual(['Terms of A', 'Terms of B']);
+    expect(merged.losses).toEqual([]);
+  });
+
+  test.each([
+    [1, 2, ['A parties 1', '  Seller 2']],
+    [2, 3, ['Seller 1', '  Pay 2']],
+    [3, 4, ['Pay 1', 'Closed annexes - +', '  Secret prices 2']],
+  ])('pages %i-%i keep the bookmarks to them, and no attachment', async (first, last, outline) => {
+    const [part] = await split(await contract('A'), [{ first, last }]);
+    const path = await checked(part);
+    expect(programs.qpdfBookmarks(path)).toEqual(outline);
+    expect(programs.qpdfAttachments(path)).toEqual([]);
+    expect(part.losses).toEqual(['attachments']);
+  });
+});
+
 describe.each([1, 2, 3, 4])('turned and cropped page %i', (page) => {
   const stamped = async (scene) =>
     checked(await addImage(await onDisk(samples.turnedPdf()), page, BOTTOM_RIGHT, scene));

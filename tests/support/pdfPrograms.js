@@ -45,5 +45,24 @@ export const qpdfCheck = (path) => run('qpdf', ['--check', path]);
 export const qpdfEncrypted = (path, userPassword) =>
   run('qpdf', ['--encrypt', userPassword, 'owner', '256', '--modify=none', '--', path, '-']);
 
+const qpdfJson = (path, key) => JSON.parse(run('qpdf', ['--json', `--json-key=${key}`, path]))[key];
+
+/** Each bookmark as "<title> <page>", indented by its depth, with "+" if it is closed. */
+export function qpdfBookmarks(path) {
+  const lines =
+    (indent) =>
+    ({ title, destpageposfrom1: page, open, kids }) => [
+      `${indent}${title} ${page ?? '-'}${open ? '' : ' +'}`,
+      ...kids.flatMap(lines(`${indent}  `)),
+    ];
+  return qpdfJson(path, 'outlines').flatMap(lines(''));
+}
+
+/** The text of each attachment. */
+export const qpdfAttachments = (path) =>
+  Object.keys(qpdfJson(path, 'attachments')).map((key) =>
+    String(run('qpdf', [`--show-attachment=${key}`, path])),
+  );
+
 export const zbarText = (png) =>
   String(run('zbarimg', ['-q', '--nodbus', '--raw', '--oneshot', 'png:-'], png)).trim();

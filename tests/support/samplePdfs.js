@@ -104,3 +104,48 @@ export const halfScannedPdf = (lines) =>
     const scan = await doc.embedJpg(new Uint8Array(await textPicture(lines)));
     doc.addPage([450, 600]).drawImage(scan, { width: 450, height: 600 });
   });
+
+/**
+ * Gives a file bookmarks. Each is `[title, place, kids?]`, where `place` is a page, a name, a page's
+ * index or nothing. All but those titled "Closed…" are open.
+ */
+export function addBookmarks({ context, catalog }, bookmarks) {
+  function link(Parent, entries) {
+    const refs = entries.map(() => context.nextRef());
+    entries.forEach(([title, place, kids = []], index) => {
+      const goal =
+        typeof place === 'string'
+          ? { A: { S: 'GoTo', D: PDFString.of(place) } }
+          : { Dest: place === undefined ? undefined : [place.ref ?? place, 'XYZ', 0, 500, null] };
+      const Count = title.startsWith('Closed') ? -kids.length : kids.length;
+      const ties = { Parent, Prev: refs[index - 1], Next: refs[index + 1], Count };
+      const own = { Title: PDFString.of(title), ...goal, ...ties, ...link(refs[index], kids) };
+      context.assign(refs[index], context.obj(own));
+    });
+    return { First: refs[0], Last: refs.at(-1) };
+  }
+  const root = context.nextRef();
+  context.assign(root, context.obj({ Type: 'Outlines', ...link(root, bookmarks) }));
+  catalog.set(name('Outlines'), root);
+}
+
+/** Four pages with nested bookmarks of every kind, and the attachment "terms.txt". */
+export const bookmarkedPdf = (label) =>
+  labelledPdf(label, 4, async (doc, pages) => {
+    await doc.attach(Buffer.from(`Terms of ${label}`), 'terms.txt');
+    doc.catalog.set(name('Dests'), doc.context.obj({ pay: [pages[2].ref, 'Fit'] }));
+    addBookmarks(doc, [
+      [`${label} parties`, pages[0], [['Seller', pages[1], [['Pay', 'pay']]]]],
+      ['Closed annexes', undefined, [['Secret prices', 3]]],
+    ]);
+  });
+
+/** Gives a file's first page a digital signature, of the right shape though not a valid one. */
+export function addDigitalSignature({ context, catalog }, [page]) {
+  const V = context.register(context.obj({ Type: 'Sig', ByteRange: [0, 10, 20, 10] }));
+  const field = { Subtype: 'Widget', FT: 'Sig', T: PDFString.of('seal'), Rect: [0, 0, 9, 9], V };
+  const ref = context.register(context.obj(field));
+  page.node.addAnnot(ref);
+  catalog.set(name('AcroForm'), context.obj({ Fields: [ref], SigFlags: 3 }));
+  catalog.set(name('Perms'), context.obj({ DocMDP: V }));
+}

@@ -15,8 +15,8 @@ export const lockedAgainstChanges = () =>
     'This PDF is locked against changes. You can still extract its text or save its pages as images.',
   );
 
-export function tooLarge(bytes, fileCount) {
-  const subject = fileCount === 1 ? 'This PDF is' : 'Together these PDFs are';
+export function tooLarge(bytes, fileCount, noun) {
+  const subject = fileCount === 1 ? `This ${noun} is` : `Together these ${noun}s are`;
   const message = `${subject} ${Math.ceil(bytes / 1e6)} MB. The limit is ${MAX_PDF_MEGABYTES} MB.`;
   return new AppError('too-large', message);
 }

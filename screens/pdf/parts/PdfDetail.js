@@ -18,7 +18,7 @@ import { usePagePreview } from './usePagePreview';
 
 const PREVIEW_SHARE = 0.44;
 
-export default function PdfDetail({ doc }) {
+export default function PdfDetail({ doc, notice }) {
   const goBack = useGoBack();
   const { height } = useWindowDimensions();
   const [page, setPage] = useState(1);
@@ -45,6 +45,7 @@ export default function PdfDetail({ doc }) {
         </>
       }
     >
+      {notice}
       <Inline>
         <View style={styles.fill}>
           <AppText variant="cardTitle" numberOfLines={2}>

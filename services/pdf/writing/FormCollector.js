@@ -1,18 +1,12 @@
-import { PDFBool, PDFHexString, PDFRef, PDFString } from 'pdf-lib';
-import { dictAt, dictOf, name, textAt, valueAt } from './objects';
-
-function freeName(wanted, isTaken) {
-  let free = wanted;
-  for (let copy = 2; isTaken(free); copy += 1) free = `${wanted}_${copy}`;
-  return free;
-}
+import { PDFBool, PDFDict, PDFHexString, PDFRef, PDFString } from 'pdf-lib';
+import { dictAt, freeName, name, textAt, valueAt } from './objects';
 
 /** A widget and the fields above it, each `{ ref, dict }`, ending at the root. */
 export function fieldChain(context, widgetRef) {
   const chain = [];
   for (let ref = widgetRef; ref instanceof PDFRef;) {
-    const dict = dictOf(context.lookup(ref));
-    if (!dict || chain.some((field) => field.dict === dict)) break;
+    const dict = context.lookup(ref);
+    if (!(dict instanceof PDFDict) || chain.some((field) => field.dict === dict)) break;
     chain.push({ ref, dict });
     ref = dict.get(name('Parent'));
   }

@@ -1,10 +1,13 @@
 import { checkpoint } from '../../../utils/tasks';
 import { newPdf } from '../../export/sceneToPdf';
+import { AttachmentCollector } from './AttachmentCollector';
+import { BookmarkCollector, bookmarksTo } from './BookmarkCollector';
 import { FormCollector, fieldChain } from './FormCollector';
 import { LayerCollector } from './LayerCollector';
-import { resolveNamedLink } from './links';
+import { lossesOfCopying } from './losses';
 import { ObjectCopier } from './ObjectCopier';
 import { dictOf, listAt, name, valueAt } from './objects';
+import { pinPlace } from './places';
 import { savePdf } from './savePdf';
 
 /** Entries of a page that lead to other pages, or to an editor's copy of the whole file. */
@@ -19,7 +22,7 @@ function admitPages(source, pages, copier) {
   const chains = [];
   for (const ref of pages.flatMap(({ dict }) => listAt(dict, 'Annots'))) {
     const annotation = dictOf(context.lookup(ref));
-    resolveNamedLink(source, annotation);
+    pinPlace(source, annotation);
     copier.admit(annotation);
     const chain = valueAt(annotation, 'Subtype') === name('Widget') ? fieldChain(context, ref) : [];
     chain.forEach(({ dict }) => copier.admit(dict));
@@ -28,25 +31,29 @@ function admitPages(source, pages, copier) {
   return chains;
 }
 
-/** A new PDF of pages from other files, with their form values, annotations and layers. */
+/** A new PDF of pages from other files, with their form values, annotations, layers and bookmarks. */
 export class PageCollector {
   #doc;
   #pageRefs = [];
   #form;
   #layers = new LayerCollector();
+  #bookmarks;
+  #attachments = new AttachmentCollector();
+  #losses = new Set();
 
-  static async create() {
-    const collector = new PageCollector();
-    collector.#doc = await newPdf();
-    collector.#form = new FormCollector(collector.#doc.context);
-    return collector;
+  static create = async () => new PageCollector(await newPdf());
+
+  constructor(doc) {
+    this.#doc = doc;
+    this.#form = new FormCollector(doc.context);
+    this.#bookmarks = new BookmarkCollector(doc.context);
   }
 
-  /** `pages` are some or all of `source.pages`. */
+  /** `pages` are some or all of `source.pages`. Attachments belong to no page, so they need all. */
   async add(source, pages, task) {
     const { context, catalog } = this.#doc;
-    const trimsResources = pages.length < source.pages.length;
-    const copier = new ObjectCopier(source, context, { trimsResources });
+    const isWhole = pages.length === source.pages.length;
+    const copier = new ObjectCopier(source, context, { trimsResources: !isWhole });
     const fields = admitPages(source, pages, copier);
     const refs = pages.map(() => context.nextRef());
     pages.forEach(({ ref }, index) => copier.redirect(ref, refs[index]));
@@ -62,7 +69,10 @@ export class PageCollector {
     }
     this.#form.add(source, fields, copier);
     this.#layers.add(source, copier);
+    this.#bookmarks.add(isWhole ? source.bookmarks : bookmarksTo(pages, source), copier);
+    if (isWhole) this.#attachments.add(source, copier);
     copier.finish();
+    lossesOfCopying(source, { isWhole }).forEach((loss) => this.#losses.add(loss));
   }
 
   async save(task) {
@@ -71,8 +81,9 @@ export class PageCollector {
     // All at once: pdf-lib's addPage walks the pages so far each time.
     catalog.Pages().set(name('Kids'), context.obj(this.#pageRefs));
     catalog.Pages().set(name('Count'), context.obj(pageCount));
-    this.#form.writeTo(catalog);
-    this.#layers.writeTo(catalog);
-    return { bytes: await savePdf(this.#doc, task), pageCount };
+    for (const part of [this.#form, this.#layers, this.#bookmarks, this.#attachments]) {
+      part.writeTo(catalog);
+    }
+    return { bytes: await savePdf(this.#doc, task), pageCount, losses: [...this.#losses] };
   }
 }

@@ -44,3 +44,23 @@ export function treeNodes(context, roots) {
   }
   return nodes;
 }
+
+/** The `[text, value]` pairs of one of a catalog's name trees. */
+export function nameTreeEntries(catalog, treeName) {
+  const { context } = catalog;
+  const entries = [];
+  for (const { dict } of treeNodes(context, [valueAt(dictAt(catalog, 'Names'), treeName)])) {
+    const pairs = listAt(dict, 'Names');
+    for (let at = 0; at + 1 < pairs.length; at += 2) {
+      entries.push([context.lookup(pairs[at])?.decodeText?.() ?? '', pairs[at + 1]]);
+    }
+  }
+  return entries;
+}
+
+/** `wanted`, or else the first of `wanted_2`, `wanted_3`… that is not taken. */
+export function freeName(wanted, isTaken) {
+  let free = wanted;
+  for (let copy = 2; isTaken(free); copy += 1) free = `${wanted}_${copy}`;
+  return free;
+}

@@ -19,11 +19,11 @@ function ownPage(doc, { ref, dict }) {
   return PDFPage.of(leaf, ref, doc);
 }
 
-export async function stampPage({ doc, pages }, number, rect, scene, task) {
+export async function stampPage({ doc, pages, losses }, number, rect, scene, task) {
   if (!pages[number - 1]) throw unreadable(undefined, number);
   const page = ownPage(doc, pages[number - 1]);
   const box = visibleBox(numbersAt(page.node, 'MediaBox'), numbersAt(page.node, 'CropBox'));
   const rotate = valueAt(page.node, 'Rotate')?.asNumber?.() ?? 0;
   await drawSceneOnPage(doc, page, scene, stampMatrix({ box, rotate }, rect, scene));
-  return { bytes: await savePdf(doc, task), pageCount: pages.length };
+  return { bytes: await savePdf(doc, task), pageCount: pages.length, losses };
 }

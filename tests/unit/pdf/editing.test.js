@@ -100,6 +100,13 @@ describe('splitting', () => {
     expect(everything).toContain('/Dest [ null /Fit ]');
   });
 
+  test('neither a bookmark to a page left out nor an attachment is inside', async () => {
+    const [{ bytes }] = await splitBy(samples.bookmarkedPdf('A'), '2-3');
+    const everything = await everythingIn(bytes);
+    expect(everything).toContain('Seller');
+    expect(everything).not.toMatch(/parties|annexes|Secret|terms/i);
+  });
+
   test('a form keeps the values on its pages, and none from the others', async () => {
     const [{ bytes }] = await splitBy(samples.filledForm('Ada', '987654'), '1');
     const fields = (await PDFDocument.load(bytes)).getForm().getFields();
@@ -158,6 +165,76 @@ test('a stamp marks one page of a new file, even where pages share their content
   expect(await readBytes(path)).toEqual(source);
 });
 
+describe('what a new file loses', () => {
+  const xfa =
+    (NeedsRendering) =>
+    ({ context, catalog }) => {
+      catalog.set(
+        name('AcroForm'),
+        context.obj({ XFA: context.register(context.stream('<xdp/>')) }),
+      );
+      catalog.set(name('NeedsRendering'), context.obj(NeedsRendering));
+    };
+
+  test.each([
+    ['a plain file', undefined, [], []],
+    ['a signed file', samples.addDigitalSignature, ['signature'], ['signature']],
+    ['an XFA form on fixed pages', xfa(false), ['xfaRules'], []],
+    ['an XFA form that draws its own pages', xfa(true), ['xfaPages'], ['xfaPages']],
+  ])('of %s is reported', async (_, change, byCopying, byStamping) => {
+    const path = await onDisk(samples.labelledPdf('A', 2, change));
+    expect((await merge([path, path])).losses).toEqual(byCopying);
+    expect((await split(path, [{ first: 1, last: 1 }]))[0].losses).toEqual(byCopying);
+    const stamped = await addImage(path, 1, CORNER, BOX);
+    expect(stamped.losses).toEqual(byStamping);
+    const { catalog } = await PDFDocument.load(stamped.bytes);
+    expect(`${catalog}`).not.toMatch(/Perms|SigFlags|NeedsRendering true/);
+    expect(await everythingIn(stamped.bytes)).not.toContain('/V ');
+  });
+});
+
+describe('faults that viewers pass over', () => {
+  const TEXT = 'BT /F 9 Tf 9 9 Td (Go upstream) Tj ET';
+  const FILE = `%PDF-1.4
+1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
+2 0 obj <</Type/Pages/Count 1/Kids[3 0 R]>> endobj
+3 0 obj <</Type/Page/Parent 2 0 R/MediaBox[0 0 99 99]/Contents 4 0 R/Annots[]
+/Resources<</Font<</F<</Type/Font/Subtype/Type1/BaseFont/Courier>>>>>>>> endobj
+4 0 obj <</Length 5 0 R>> stream
+${TEXT}
+endstream endobj
+5 0 obj ${TEXT.length} endobj
+6 0 obj <</Subtype/Widget/Rect[0 0 1 1]/Parent 4 0 R>> endobj
+trailer <</Root 1 0 R>>
+startxref 0
+%%EOF`;
+  const fileWith = (from, to) => onDisk(Buffer.from(FILE.replace(from, to)));
+
+  test.each([
+    ['no header', '%PDF-1.4', ''],
+    ['no number after startxref', 'startxref 0', 'startxref'],
+    ['a broken trailer', '<</Root 1 0 R>>', '<</Root 1 0 R /ID [<90'],
+    ['a field whose parent is no field', '/Annots[]', '/Annots[6 0 R]'],
+  ])('a file with %s is merged', async (_, from, to) => {
+    const { bytes } = await merge([await fileWith(from, to)]);
+    expect(await textOf(await onDisk(bytes), 1)).toBe('Go upstream');
+  });
+
+  test('a stream whose length is a reference ends where it should', async () => {
+    const { bytes } = await merge([await fileWith('', '')]);
+    const contents = (await PDFDocument.load(bytes)).getPage(0).node.Contents();
+    expect(contents.getContentsString()).toBe(TEXT);
+  });
+
+  test('a page that cannot be parsed stops a merge, and is not left out', async () => {
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
+    const damaged = FILE.replace('[3 0 R]', '[3 0 R 6 0 R]').replace('<</Subtype', '<<x/Subtype');
+    await expect(merge([await onDisk(Buffer.from(damaged))])).rejects.toMatchObject({
+      code: 'unreadable',
+    });
+  });
+});
+
 describe('images to PDF', () => {
   const photo = async (width, height) => ({
     uri: await onDisk(samples.flatJpeg(width, height), 'jpg'),
@@ -193,6 +270,14 @@ describe('images to PDF', () => {
     };
     expect(pages.map(widthOn)).toEqual(widths);
     expect(pages[69].getSize()).toEqual({ width: 612, height: 792 });
+  });
+
+  test('pictures that would make a PDF past the limit are refused', async () => {
+    const image = await photo(40, 30);
+    await truncate(image.uri, 110e6);
+    await expect(imagesToPdf([image, image])).rejects.toThrow(
+      'Together these images are 220 MB. The limit is 200 MB.',
+    );
   });
 
   test('recognised words can be found where they lie, and draw nothing', async () => {
