@@ -1,20 +1,27 @@
-import { Platform, StyleSheet, Text } from 'react-native';
-import { TYPE } from '../constants/typography';
+import { PixelRatio, Platform, StyleSheet, Text } from 'react-native';
+import { MAX_FONT_SCALE, TYPE } from '../constants/typography';
 import { useTheme } from '../contexts/theme';
 
-/** All text goes through here. `variant` is a key of TYPE, and `tone` a key of the palette. */
+const SHRINKING = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
+/**
+ * All text goes through here. `variant` is a key of TYPE, and `tone` a key of the palette. With
+ * `unbroken`, a single word in the system's larger sizes shrinks to fit and is never split.
+ */
 export default function AppText({
   variant = 'body',
   tone = 'text',
   mono,
   centered,
+  unbroken,
   style,
   ...props
 }) {
   const { colors } = useTheme();
+  const shrinks = unbroken && PixelRatio.getFontScale() > 1 && !/\s/.test(props.children);
   return (
     <Text
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TYPE[variant],
         { color: colors[tone] },
@@ -22,6 +29,7 @@ export default function AppText({
         centered && styles.centered,
         style,
       ]}
+      {...(shrinks && SHRINKING)}
       {...props}
     />
   );

@@ -46,7 +46,13 @@ export default function Button({
       {...props}
     >
       {icon ? <Icon name={icon} tone={ink} /> : null}
-      <AppText variant={compact ? 'label' : 'control'} tone={ink} centered style={styles.title}>
+      <AppText
+        variant={compact ? 'label' : 'control'}
+        tone={ink}
+        centered
+        unbroken
+        style={styles.title}
+      >
         {title}
       </AppText>
     </Tappable>

@@ -5,6 +5,7 @@ import { useTheme } from '../contexts/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
+const ALERT = { role: 'alert', 'aria-live': 'polite' };
 const ICONS = { danger: 'alert-circle', warning: 'warning', success: 'checkmark-circle' };
 
 /** A tinted strip for an error, a warning or a hint. Children, such as a button, go under the text. */
@@ -12,7 +13,7 @@ export default function Notice({ tone = 'accent', icon, title, message, children
   const { colors } = useTheme();
   const look = { backgroundColor: tint(colors[tone]), borderColor: tintBorder(colors[tone]) };
   return (
-    <View role={tone === 'danger' ? 'alert' : undefined} style={[styles.notice, look]}>
+    <View {...(tone === 'danger' && ALERT)} style={[styles.notice, look]}>
       <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} size={18} tone={tone} />
       <View style={styles.text}>
         {title ? (

@@ -1,9 +1,11 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TOUCH_TARGET } from '../constants/layout';
 import { useTheme } from '../contexts/theme';
 import { useGoBack } from '../hooks/useGoBack';
+import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
+import Footer from './Footer';
 import IconButton from './IconButton';
 
 /**
@@ -28,10 +30,7 @@ export default function Page({
   const surface = { backgroundColor: colors.card, borderColor: colors.border };
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.fill, { backgroundColor: colors.page }]}
-    >
+    <AboveKeyboard style={[styles.fill, { backgroundColor: colors.page }]}>
       <View style={[styles.bar, surface, { paddingTop: insets.top + SPACE.xs }]}>
         <View style={styles.side}>
           <IconButton
@@ -60,32 +59,18 @@ export default function Page({
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, surface]}>{footer}</View> : null}
+      {footer ? <Footer style={surface}>{footer}</Footer> : null}
       <View style={[{ height: insets.bottom }, footer && surface]} />
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs, borderBottomWidth: 1 },
-  side: {
-    flexGrow: 1,
-    flexShrink: 0,
-
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
+  side: { flexGrow: 1, flexShrink: 0, flexDirection: 'row', alignItems: 'center' },
   actions: { justifyContent: 'flex-end' },
   noAction: { width: TOUCH_TARGET },
   title: { flexShrink: 1 },
   content: { flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
-  footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-  },
 });

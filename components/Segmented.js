@@ -32,7 +32,7 @@ export default function Segmented({ label, hint, options, value, onChange }) {
             >
               <View style={styles.title}>
                 {option.icon ? <Icon name={option.icon} size={18} tone={ink} /> : null}
-                <AppText variant="label" tone={ink} centered style={styles.label}>
+                <AppText variant="label" tone={ink} centered unbroken style={styles.label}>
                   {option.label}
                 </AppText>
               </View>

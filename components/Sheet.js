@@ -1,20 +1,15 @@
 import { useIsFocused } from 'expo-router';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OVERLAY } from '../constants/colors';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE } from '../constants/layout';
 import { useTheme } from '../contexts/theme';
 import { useRise } from '../hooks/useEntrance';
+import { useHiddenWhenCovered } from '../hooks/useHiddenWhenCovered';
+import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
+import Footer from './Footer';
 import IconButton from './IconButton';
 import Inline from './Inline';
 import OverlayHost from './overlays/OverlayHost';
@@ -23,19 +18,24 @@ function Panel({ title, subtitle, onClose, pinned, footer, tall, scroll = true, 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const rise = useRise(80);
+  const readerProps = useHiddenWhenCovered();
   const surface = { backgroundColor: colors.card, paddingBottom: insets.bottom };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <AboveKeyboard style={styles.scrim}>
       <Pressable
         aria-hidden
         onPress={onClose}
         style={[styles.gap, { minHeight: insets.top + SPACE.xxl }, tall && styles.smallGap]}
       />
-      <Animated.View style={[styles.panel, tall && styles.fill, surface, rise]}>
+      <Animated.View
+        {...readerProps}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, tall && styles.fill, surface, rise]}
+      >
         <Inline style={styles.header}>
           <View style={styles.fill}>
-            <AppText variant="sheetTitle" role="heading" numberOfLines={1}>
+            <AppText variant="sheetTitle" role="heading" numberOfLines={2}>
               {title}
             </AppText>
             {subtitle ? (
@@ -54,9 +54,9 @@ function Panel({ title, subtitle, onClose, pinned, footer, tall, scroll = true, 
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <Inline style={styles.footer}>{footer}</Inline> : null}
+        {footer ? <Footer style={{ borderColor: colors.divider }}>{footer}</Footer> : null}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -99,5 +99,4 @@ const styles = StyleSheet.create({
   },
   header: { padding: SPACE.lg, paddingBottom: SPACE.sm },
   content: { flexGrow: 1, padding: SPACE.lg, paddingTop: SPACE.sm, gap: SPACE.lg },
-  footer: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

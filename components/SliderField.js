@@ -28,6 +28,7 @@ export default function SliderField({
     <Labelled label={label} aside={shown} hint={hint} style={styles.field}>
       <Slider
         accessibilityLabel={label}
+        accessibilityValue={{ text: format(value) }}
         // The library reads a value of 0 as its minimum, so its range starts at 0.
         value={value - min}
         minimumValue={0}

@@ -10,7 +10,12 @@ const OPEN_WIDTH = 76;
 function SwipeAction({ icon, fill, ...props }) {
   const { colors } = useTheme();
   return (
-    <Tappable style={[styles.action, { backgroundColor: colors[fill] }]} {...props}>
+    // VoiceOver would otherwise tap the row that lies over the button.
+    <Tappable
+      onAccessibilityTap={props.onPress}
+      style={[styles.action, { backgroundColor: colors[fill] }]}
+      {...props}
+    >
       <Icon name={icon} size={24} tone="onFill" />
     </Tappable>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/layout';
-import { FACES } from '../constants/typography';
+import { FACES, MAX_FONT_SCALE } from '../constants/typography';
 import { useTheme } from '../contexts/theme';
 import IconButton from './IconButton';
 import Labelled from './Labelled';
@@ -39,10 +39,11 @@ export default function TextField({
         {leading}
         <TextInput
           aria-label={label}
+          accessibilityHint={error ?? hint}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           secureTextEntry={secret && !isRevealed}
           onFocus={(event) => {
             setFocused(true);

@@ -5,6 +5,9 @@ export const FACES = {
   bold: 'Inter_700Bold',
 };
 
+/** Text follows the system's size setting up to this multiple. */
+export const MAX_FONT_SCALE = 1.6;
+
 const style = (face, fontSize, lineHeight, letterSpacing = 0) => ({
   fontFamily: FACES[face],
   fontSize,

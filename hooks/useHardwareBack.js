@@ -6,7 +6,7 @@ export function useHardwareBack(onBack) {
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      onBack?.();
       return true;
     });
     return () => subscription.remove();

@@ -3,17 +3,31 @@ import { AppError } from '../utils/AppError';
 import { isCancelled } from '../utils/tasks';
 
 /** What floats over the screens: one toast, a queue of dialogs, and the busy card. */
-export const useOverlays = create(() => ({ toast: null, dialogs: [], busy: null, hosts: [] }));
+export const useOverlays = create(() => ({
+  toast: null,
+  dialogs: [],
+  busy: null,
+  hosts: [],
+  floors: [],
+}));
 
 let lastId = 0;
 
-/** `toast` is a title, or `{ title, detail?, tone?, icon?, action?: { label, onPress } }`. */
+/** `toast` is a title, or `{ title, detail?, tone?, icon?, atTop?, action?: { label, onPress } }`. */
 export function showToast(toast) {
   const content = typeof toast === 'string' ? { title: toast } : toast;
   useOverlays.setState({ toast: { tone: 'success', ...content, id: (lastId += 1) } });
 }
 
 export const hideToast = () => useOverlays.setState({ toast: null });
+
+/** Keeps toasts more than `height` over the bottom of the window, until the returned function is called. */
+export function raiseToasts(height) {
+  const floor = { height };
+  useOverlays.setState(({ floors }) => ({ floors: [...floors, floor] }));
+  return () =>
+    useOverlays.setState(({ floors }) => ({ floors: floors.filter((other) => other !== floor) }));
+}
 
 export const showUndoToast = (title, undo, detail) =>
   showToast({
@@ -23,6 +37,10 @@ export const showUndoToast = (title, undo, detail) =>
     icon: 'trash',
     action: { label: 'Undo', onPress: undo },
   });
+
+/** Whether a dialog or the busy card blocks the screen. */
+export const useIsCovered = () =>
+  useOverlays(({ dialogs, busy }) => dialogs.length > 0 || Boolean(busy));
 
 function openDialog(content) {
   return new Promise((resolve) => {

@@ -31,7 +31,7 @@ export default function BusyCard({ label, detail, share = 0, cancel }) {
       <AppText variant="caption" tone="muted" centered numberOfLines={1}>
         {detail || ' '}
       </AppText>
-      <Button title="Cancel" variant="neutral" onPress={cancel} />
+      {cancel ? <Button title="Cancel" variant="neutral" onPress={cancel} /> : null}
     </Centered>
   );
 }

@@ -11,6 +11,7 @@ export default function Centered({ opacity, onDismiss, children, ...props }) {
   return (
     <Animated.View
       aria-modal
+      onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
       {...props}
     >

@@ -1,4 +1,5 @@
 import { useEffect, useId } from 'react';
+import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { useOverlays } from '../../stores/overlays';
 import BusyCard from './BusyCard';
 import Dialog from './Dialog';
@@ -8,6 +9,7 @@ import Toast from './Toast';
 export default function OverlayHost() {
   const id = useId();
   const { toast, busy, dialogs, hosts } = useOverlays();
+  const isTyping = useKeyboardOpen();
 
   useEffect(() => {
     useOverlays.setState((state) => ({ hosts: [...state.hosts, id] }));
@@ -18,7 +20,7 @@ export default function OverlayHost() {
   if (hosts.at(-1) !== id) return null;
   return (
     <>
-      {toast ? <Toast key={toast.id} {...toast} /> : null}
+      {toast ? <Toast key={toast.id} {...toast} atTop={toast.atTop || isTyping} /> : null}
       {busy ? <BusyCard {...busy} /> : null}
       {dialogs[0] ? <Dialog key={dialogs[0].id} {...dialogs[0]} /> : null}
     </>

@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
-import { RADIUS, SHADOW, SPACE } from '../../constants/layout';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SHADOW, SPACE, TOUCH_TARGET } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 import { useRise } from '../../hooks/useEntrance';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
-import { hideToast } from '../../stores/overlays';
+import { hideToast, useOverlays } from '../../stores/overlays';
 import AppText from '../AppText';
 import Button from '../Button';
 import IconButton from '../IconButton';
@@ -14,16 +15,26 @@ const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 6000;
 const ICONS = { success: 'checkmark', warning: 'repeat', danger: 'alert' };
 
-export default function Toast({ title, detail, tone, icon, action }) {
+/** Under a page's bar, or over the tab bar and any footer. */
+function usePlace(atTop) {
+  const { top } = useSafeAreaInsets();
+  const clearance = useTabBarClearance();
+  const floor = useOverlays(({ floors }) => Math.max(0, ...floors.map(({ height }) => height)));
+  return atTop
+    ? { top: top + TOUCH_TARGET + SPACE.lg }
+    : { bottom: Math.max(clearance, floor + SPACE.sm) };
+}
+
+export default function Toast({ title, detail, tone, icon, action, atTop }) {
   const { colors } = useTheme();
-  const bottom = useTabBarClearance();
-  const rise = useRise(40);
+  const place = usePlace(atTop);
+  const rise = useRise(atTop ? -40 : 40);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
+    AccessibilityInfo.announceForAccessibility([title, detail].filter(Boolean).join('. '));
     const timer = setTimeout(hideToast, action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [title, action]);
+  }, [title, detail, action]);
 
   const act = () => {
     hideToast();
@@ -32,13 +43,17 @@ export default function Toast({ title, detail, tone, icon, action }) {
 
   // With nothing to tap, it lets taps through to what it covers.
   const look = {
-    bottom,
+    ...place,
     backgroundColor: colors.card,
     borderColor: colors.border,
     pointerEvents: action ? 'auto' : 'none',
   };
   return (
-    <Animated.View role="status" style={[styles.toast, look, rise]}>
+    <Animated.View
+      role="status"
+
+      style={[styles.toast, look, rise]}
+    >
       <IconTile icon={icon ?? ICONS[tone] ?? 'information'} tone={tone} round />
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>

@@ -6,6 +6,7 @@ import IconButton from '../../components/IconButton';
 import { RADIUS, SHADOW, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
+import { useToastFloor } from '../../hooks/useToastFloor';
 import { codes } from '../../stores/codes';
 import { moveCodes } from '../../stores/folderActions';
 import { showToast, showUndoToast } from '../../stores/overlays';
@@ -19,6 +20,7 @@ export default function SelectionBar({ ids, onDone }) {
   const { colors } = useTheme();
   const router = useRouter();
   const bottom = useTabBarClearance() - SPACE.md;
+  const onLayout = useToastFloor(bottom);
   const [isMoving, setMoving] = useState(false);
   const disabled = ids.length === 0;
 
@@ -37,6 +39,7 @@ export default function SelectionBar({ ids, onDone }) {
 
   return (
     <View
+      onLayout={onLayout}
       style={[styles.bar, { bottom, backgroundColor: colors.card, borderColor: colors.border }]}
     >
       <Button

@@ -28,10 +28,11 @@ export default function BackupSection() {
       destructive: true,
     });
     if (!isConfirmed) return;
-    await run('Restoring', async () => {
+    const replaceAll = async () => {
       await restoreBackup(backup);
       showToast({ title: 'Backup restored', detail: contents });
-    });
+    };
+    await run('Restoring', replaceAll, { canCancel: false });
   }
 
   return (

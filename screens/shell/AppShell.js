@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import OverlayHost from '../../components/overlays/OverlayHost';
 import { MAX_PAGE_WIDTH } from '../../constants/layout';
 import { AppThemeProvider, useTheme } from '../../contexts/theme';
+import { useHiddenWhenCovered } from '../../hooks/useHiddenWhenCovered';
 import StorageNotices from './StorageNotices';
 import { useStartUp } from './useStartUp';
 
@@ -21,6 +22,15 @@ const optionsFor =
     animation: RISING_ROUTES.includes(route.name) ? 'slide_from_bottom' : 'default',
   });
 
+function UnderOverlays({ children }) {
+  const readerProps = useHiddenWhenCovered();
+  return (
+    <View style={styles.fill} {...readerProps}>
+      {children}
+    </View>
+  );
+}
+
 function Screens() {
   const { colors, isDark } = useTheme();
 
@@ -32,7 +42,9 @@ function Screens() {
     <GestureHandlerRootView style={[styles.window, { backgroundColor: colors.page }]}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <View style={styles.app}>
-        <Stack screenOptions={optionsFor(colors)} />
+        <UnderOverlays>
+          <Stack screenOptions={optionsFor(colors)} />
+        </UnderOverlays>
         <StorageNotices />
         <OverlayHost />
       </View>
@@ -50,6 +62,7 @@ export default function AppShell() {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   window: { flex: 1, alignItems: 'center' },
   app: { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH },
 });

@@ -13,6 +13,7 @@ export default function TabBar() {
   const screenOptions = {
     headerShown: false,
     tabBarHideOnKeyboard: true,
+    tabBarAllowFontScaling: false,
     tabBarLabelPosition: 'below-icon',
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.muted,
