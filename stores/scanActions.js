@@ -50,14 +50,18 @@ export function removePages(id, pageIds) {
   };
 }
 
+export function checkRoom(id, pageCount) {
+  if (scanWith(id).pages.length + pageCount > MAX_SCAN_PAGES) {
+    throw new AppError('too-many-pages', `A scan holds at most ${MAX_SCAN_PAGES} pages.`);
+  }
+}
+
 /**
  * Adds imported photos (`{ uri, width, height }`) as pages, each cropped to the edges found in it
  * and filtered like the page before. Returns how many had no edges and were kept whole.
  */
 export async function addPhotos(id, photos, task) {
-  if (scanWith(id).pages.length + photos.length > MAX_SCAN_PAGES) {
-    throw new AppError('too-many-pages', `A scan holds at most ${MAX_SCAN_PAGES} pages.`);
-  }
+  checkRoom(id, photos.length);
   let uncropped = 0;
   for (const [index, { uri, width, height }] of photos.entries()) {
     await checkpoint(task, index / photos.length);

@@ -3,7 +3,13 @@ import { usePickImages } from '../../hooks/usePickImages';
 import { useTask } from '../../hooks/useTask';
 import { newId } from '../../services/random';
 import { showToast } from '../../stores/overlays';
-import { addPhotos, scanToResume, setScanStatus, useScan } from '../../stores/scanActions';
+import {
+  addPhotos,
+  checkRoom,
+  scanToResume,
+  setScanStatus,
+  useScan,
+} from '../../stores/scanActions';
 import { countOf } from '../../utils/words';
 import PageCamera from './PageCamera';
 import PageReview from './PageReview';
@@ -27,7 +33,10 @@ export default function DocumentScannerScreen() {
   }
 
   async function importPhotos() {
-    const photos = await pickImages({ multiple: true });
+    const photos = await pickImages({
+      multiple: true,
+      checkCount: (count) => checkRoom(id, count),
+    });
     if (photos.length === 0) return;
     await run('Finding edges', (task) => add(photos, task));
     setScanStatus(id, 'reviewing');

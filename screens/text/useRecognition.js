@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useOpenTextResult } from '../../hooks/useOpenTextResult';
 import { usePickImages } from '../../hooks/usePickImages';
 import { useTask } from '../../hooks/useTask';
-import { importImages } from '../../services/images/pickImages';
+import { importImage } from '../../services/images/importImage';
 import { takePhoto } from '../../services/images/takePhoto';
 import { openSettings } from '../../services/sharing/links';
 import { recognizePhotos } from '../../services/textRecognizer/recognizePhotos';
@@ -12,7 +12,7 @@ async function explainRefusal(error) {
   if (error.code !== 'camera-denied') throw error;
   const question = { title: 'The camera is off', message: error.message, icon: 'camera-outline' };
   if (await confirm({ ...question, confirmLabel: 'Open Settings' })) await openSettings();
-  return [];
+  return undefined;
 }
 
 /** The last photos stay at hand, with their `pages` once read, so a cancel or Back loses nothing. */
@@ -23,15 +23,16 @@ export function useRecognition() {
   const [last, setLast] = useState(null);
 
   async function read(photos) {
-    if (!photos?.length) return;
+    if (photos.length === 0) return;
     const pages = await run('Recognising text', (task) => recognizePhotos(photos, task));
     setLast({ photos, pages });
     if (pages) openTextResult({ pages });
   }
 
   async function readFromCamera() {
-    const shots = await takePhoto().catch(explainRefusal);
-    if (shots.length > 0) await read(await run('Opening photo', () => importImages(shots)));
+    const shot = await takePhoto().catch(explainRefusal);
+    const photo = shot && (await run('Opening photo', () => importImage(shot)));
+    if (photo) await read([photo]);
   }
 
   return {

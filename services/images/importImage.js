@@ -6,12 +6,26 @@ import { newMediaPath } from '../files/media';
 
 // Other types may be transparent, which JPEG would turn black.
 const PHOTO_TYPE = /jpe?g|hei[cf]/i;
+const NEAR_LIMIT = 0.9;
 
-async function reencode(uri, format, maxSide) {
-  const context = ImageManipulator.manipulate(uri, { maxWidth: maxSide, maxHeight: maxSide });
+/**
+ * Android shrinks a picture while decoding only by halves, and never below the size asked for. A
+ * 48 MP photo takes 192 MB on its way to 4096 px, and 48 MB on its way to 4000 px, which is half.
+ */
+function sideToDecode({ width, height }, maxSide) {
+  let side = Math.max(width, height);
+  while (side > maxSide) side /= 2;
+  return side > NEAR_LIMIT * maxSide ? Math.floor(side) : maxSide;
+}
+
+async function reencode({ uri, fileName }, format, side) {
+  const context = ImageManipulator.manipulate(uri, { maxWidth: side, maxHeight: side });
   let image;
   try {
-    image = await context.renderAsync();
+    image = await context.renderAsync().catch((cause) => {
+      const subject = fileName ? `“${fileName}”` : 'This file';
+      throw new AppError('unreadable-image', `${subject} can't be opened as a picture.`, { cause });
+    });
     return await image.saveAsync({ format, compress: IMPORT_JPEG_QUALITY });
   } finally {
     image?.release();
@@ -23,16 +37,11 @@ async function reencode(uri, format, maxSide) {
  * Keeps a picked or photographed picture as media, and returns `{ uri, width, height }`. Drawing it
  * anew turns it upright and leaves its metadata, GPS included, behind.
  */
-export async function importImage(
-  { uri, mimeType = 'image/jpeg', fileName },
-  { maxSide = MAX_IMAGE_SIDE } = {},
-) {
-  const format = PHOTO_TYPE.test(mimeType) ? SaveFormat.JPEG : SaveFormat.PNG;
-  const saved = await reencode(uri, format, maxSide).catch((cause) => {
-    const subject = fileName ? `“${fileName}”` : 'This file';
-    throw new AppError('unreadable-image', `${subject} can't be opened as a picture.`, { cause });
-  });
-  const path = newMediaPath(format === SaveFormat.JPEG ? 'jpg' : 'png');
+export async function importImage(picture, { maxSide = MAX_IMAGE_SIDE } = {}) {
+  const isPhoto = PHOTO_TYPE.test(picture.mimeType ?? 'image/jpeg');
+  const format = isPhoto ? SaveFormat.JPEG : SaveFormat.PNG;
+  const saved = await reencode(picture, format, sideToDecode(picture, maxSide));
+  const path = newMediaPath(isPhoto ? 'jpg' : 'png');
   await files.move(saved.uri, path);
   return { uri: path, width: saved.width, height: saved.height };
 }

@@ -24,12 +24,20 @@ export async function chooseImages({ multiple }) {
   return assets ?? [];
 }
 
-/** One at a time, so that only one picture is ever decoded in memory. */
+/**
+ * Gives `{ images, refusals }`, so that one bad file does not cost the others. They are taken one
+ * at a time, so that only one picture is ever decoded in memory.
+ */
 export async function importImages(picked, options, task) {
-  const images = [];
+  const [images, refusals] = [[], []];
   for (const [index, asset] of picked.entries()) {
     await checkpoint(task, index / picked.length, `${index + 1} of ${picked.length}`);
-    images.push(await importImage(asset, options));
+    try {
+      images.push(await importImage(asset, options));
+    } catch (error) {
+      if (error.code !== 'unreadable-image') throw error;
+      refusals.push(error);
+    }
   }
-  return images;
+  return { images, refusals };
 }
