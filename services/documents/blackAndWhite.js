@@ -1,5 +1,5 @@
 import { paintImage, readPixels, withImage } from '../pixels/pixels';
-import { fillWith, grayMatrix, redraw, stretch, withoutPrint } from './imageSteps';
+import { fillWith, grayMatrix, redraw, resized, stretch, withoutPrint } from './imageSteps';
 
 // The paper's own brightness is measured on a copy this small, where print is a few pixels thick.
 const PAPER_MAP_SIDE = 480;
@@ -29,7 +29,8 @@ async function limitShadows(paper) {
 export function blackAndWhite(gray) {
   const size = { width: gray.width(), height: gray.height() };
   const mapSide = Math.min(PAPER_MAP_SIDE, Math.max(size.width, size.height));
-  const paperMap = withImage(withoutPrint(gray, mapSide, PRINT_SHIFTS), limitShadows);
+  const wiped = withImage(resized(gray, mapSide), (small) => withoutPrint(small, PRINT_SHIFTS));
+  const paperMap = withImage(wiped, limitShadows);
   const evenlyLit = withImage(paperMap, (paper) =>
     paintImage(size.width, size.height, (canvas, skia) => {
       canvas.drawImage(gray, 0, 0);

@@ -43,22 +43,24 @@ const spread = (image, blendName, [x, y]) =>
     paint.dispose();
   });
 
-/**
- * A copy `side` pixels long with its print wiped out and the edges of pages and shadows in place:
- * a morphological closing whose radius is the sum of `shifts`. Without a GPU, shifted copies are
- * several times quicker than Skia's own dilate and erode.
- */
-export function withoutPrint(image, side, shifts) {
+/** A copy that is `side` pixels long. */
+export function resized(image, side) {
   const scale = side / Math.max(image.width(), image.height());
   const scaled = (length) => Math.max(1, Math.round(length * scale));
   const size = { width: scaled(image.width()), height: scaled(image.height()) };
   const matrix = stretch(size.width / image.width(), size.height / image.height());
+  return redraw(image, size, { matrix });
+}
+
+/**
+ * A copy with its print wiped out and the edges of pages and shadows in place: a morphological
+ * closing whose radius is the sum of `shifts`. Without a GPU, shifted copies are several times
+ * quicker than Skia's own dilate and erode.
+ */
+export function withoutPrint(image, shifts) {
   const offsets = [...shifts.map((shift) => [shift, 0]), ...shifts.map((shift) => [0, shift])];
-  let result = redraw(image, size, { matrix });
-  for (const blendName of ['Lighten', 'Darken']) {
-    for (const offset of offsets) {
-      result = withImage(result, (previous) => spread(previous, blendName, offset));
-    }
-  }
-  return result;
+  const [first, ...rest] = ['Lighten', 'Darken'].flatMap((blendName) =>
+    offsets.map((offset) => (previous) => spread(previous, blendName, offset)),
+  );
+  return rest.reduce((result, step) => withImage(result, step), first(image));
 }

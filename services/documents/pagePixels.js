@@ -3,16 +3,19 @@ import { flatSize, flatteningMatrix } from '../../utils/documents/corners';
 import { findPage } from '../../utils/documents/findPage';
 import { loadImage, readPixels, withImage } from '../pixels/pixels';
 import { blackAndWhite } from './blackAndWhite';
-import { grayMatrix, redraw, withoutPrint } from './imageSteps';
+import { grayMatrix, redraw, resized, withoutPrint } from './imageSteps';
 
 const PRINT_SHIFTS = [1, 1];
 
 /** The corners of the page in a photo, in its pixels, or null if no page stands out. */
 export const detectCorners = (location) =>
   withImage(loadImage(location), async (photo) => {
-    const pixels = await withImage(withoutPrint(photo, EDGE_SEARCH_SIDE, PRINT_SHIFTS), readPixels);
+    const [pixels, wiped] = await withImage(resized(photo, EDGE_SEARCH_SIDE), async (small) => [
+      await readPixels(small),
+      await withImage(withoutPrint(small, PRINT_SHIFTS), readPixels),
+    ]);
     const [scaleX, scaleY] = [photo.width() / pixels.width, photo.height() / pixels.height];
-    return findPage(pixels)?.map(([x, y]) => [x * scaleX, y * scaleY]) ?? null;
+    return findPage(pixels, wiped)?.map(([x, y]) => [x * scaleX, y * scaleY]) ?? null;
   });
 
 /** A scan session's page as a Skia image: flat, upright, filtered, and at most `maxSide` long. */

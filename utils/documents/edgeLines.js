@@ -7,6 +7,9 @@ const VOTE_SPREAD_DEGREES = 4;
 const LEAST_VOTES = 12;
 const FIT_REACH = 1.5;
 const FIT_SPREAD_DEGREES = 12;
+const STEP_REACH = 3;
+const LEAST_STEP = 6;
+const MOST_PRINT = 0.4;
 
 const RADIANS = Math.PI / 180;
 const AGREEMENT = Math.cos(20 * RADIANS);
@@ -14,8 +17,8 @@ const PARALLEL = Math.cos(5 * RADIANS);
 const COS = Float32Array.from({ length: 360 }, (_, degrees) => Math.cos(degrees * RADIANS));
 const SIN = Float32Array.from({ length: 360 }, (_, degrees) => Math.sin(degrees * RADIANS));
 
-/** Sobel gradients of paleness, which is high where a pixel is both light and colourless. */
-export function gradientsOf({ width, height, data }) {
+/** A byte for each RGBA pixel, high where it is both light and colourless. */
+function palenessOf({ width, height, data }) {
   const pale = new Uint8Array(width * height);
   for (let at = 0; at < pale.length; at += 1) {
     const red = data[at * 4];
@@ -23,6 +26,13 @@ export function gradientsOf({ width, height, data }) {
     const blue = data[at * 4 + 2];
     pale[at] = (red + 2 * green + blue + 4 * Math.min(red, green, blue)) >> 3;
   }
+  return pale;
+}
+
+/** The `plain` paleness of a picture, the `pale` of its copy without print, and that one's gradients. */
+export function gradientsOf(pixels, wiped) {
+  const { width, height } = pixels;
+  const pale = palenessOf(wiped);
   const gx = new Int16Array(pale.length);
   const gy = new Int16Array(pale.length);
   const squared = new Int32Array(pale.length);
@@ -37,7 +47,7 @@ export function gradientsOf({ width, height, data }) {
       squared[at] = across * across + down * down;
     }
   }
-  return { width, height, gx, gy, squared };
+  return { width, height, plain: palenessOf(pixels), pale, gx, gy, squared };
 }
 
 /** The pixels on the crest of a gradient, listed by its direction in whole degrees. */
@@ -125,10 +135,24 @@ export function strongestLines(gradients, { count, perDirection }) {
 }
 
 /**
+ * Whether blank paper lies on one side of a point and something darker on the other. What is left
+ * of a ruled line has the same paper on both sides, and a block of light text has no blank margin.
+ */
+function isStep(x, y, nx, ny, { width, height, plain, pale }) {
+  const pixelAt = (away) =>
+    (Math.min(Math.max(y + away * ny, 0), height - 1) | 0) * width +
+    (Math.min(Math.max(x + away * nx, 0), width - 1) | 0);
+  const inside = pixelAt(STEP_REACH);
+  const step = pale[inside] - pale[pixelAt(-STEP_REACH)];
+  return step >= LEAST_STEP && pale[inside] - plain[inside] < MOST_PRINT * step;
+}
+
+/**
  * How well the picture bears a line out, as a running sum along it: element `reach + t` covers the
  * line up to position t, where positions run along (-ny, nx). Each pixel adds from 0 to 1.
  */
-export function supportAlong({ nx, ny, offset }, { width, height, gx, gy, squared }, reach) {
+export function supportAlong({ nx, ny, offset }, gradients, reach) {
+  const { width, height, gx, gy, squared } = gradients;
   const sums = new Float32Array(2 * reach + 1);
   const step = Math.abs(nx) > Math.abs(ny) ? 1 : width;
   for (let t = -reach; t < reach; t += 1) {
@@ -142,7 +166,8 @@ export function supportAlong({ nx, ny, offset }, { width, height, gx, gy, square
         if (rise > best && rise * rise >= AGREEMENT * AGREEMENT * squared[at]) best = rise;
       }
     }
-    const support = best < LEAST_GRADIENT ? 0 : 0.7 + 0.3 * Math.min(1, best / (3 * FULL_GRADIENT));
+    const isEdge = best >= LEAST_GRADIENT && isStep(x, y, nx, ny, gradients);
+    const support = isEdge ? 0.7 + 0.3 * Math.min(1, best / (3 * FULL_GRADIENT)) : 0;
     sums[reach + t + 1] = sums[reach + t] + support;
   }
   return sums;

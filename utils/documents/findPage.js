@@ -1,14 +1,17 @@
 import { areaOf, distance, isUsableOutline, keepInside, orientLike, wholePhoto } from './corners';
 import { gradientsOf, strongestLines, supportAlong } from './edgeLines';
+import { printFinder } from './printMarks';
 
 const LINE_BUDGET = { count: 40, perDirection: 8 };
 const LEAST_SIDE_SUPPORT = 0.35;
 const OVERHANG_SHARE = 0.06;
 const MOST_CORNER_COSINE = Math.cos((45 * Math.PI) / 180);
 
-// A side scores for each pixel borne out by an edge, and loses for each that is not and for an
-// edge that runs on past its corners, as a floorboard's does. Paper is mostly paler than its ground.
+// A side scores for each pixel borne out by an edge. It loses for each that is not, most of all by
+// its corners, which a stripe beside the page never reaches, and for an edge that runs on past
+// them, as a floorboard's does. Paper is mostly paler than its ground.
 const GAP_COST = 0.8;
+const CORNER_GAP_COST = 2;
 const RUN_ON_COST = 2;
 const RUN_ON_LENGTH = 12;
 const FAR_RUN_ON_COST = 0.6;
@@ -17,14 +20,17 @@ const CUT_OFF_WORTH = 0.6;
 
 // A page that is darker than its ground or runs out of the photo needs more proof, since a table or
 // a band of text on a flat scan looks much the same, and cropping to it would lose the rest.
-const PLAIN_PAGE = { leastArea: 0.08, leastScorePerPixel: 0 };
-const DOUBTFUL_PAGE = { leastArea: 0.25, leastScorePerPixel: 0.33 };
+const DEMANDS = {
+  plain: { leastArea: 0.08, leastScorePerPixel: 0 },
+  cutOff: { leastArea: 0.25, leastScorePerPixel: 0.33 },
+  dark: { leastArea: 0.25, leastScorePerPixel: 0.33, keepsAllPrint: true },
+  closeUp: { leastArea: 0.7, leastScorePerPixel: 0.6, keepsAllPrint: true },
+};
 
 /** Each line as the two sides that it could be, with `nx, ny` pointing into the page. */
-function candidateSides(pixels) {
-  const { width, height } = pixels;
+function candidateSides(gradients) {
+  const { width, height } = gradients;
   const reach = Math.ceil(Math.hypot(width, height) * (1 + OVERHANG_SHARE)) + RUN_ON_LENGTH;
-  const gradients = gradientsOf(pixels);
   const sides = strongestLines(gradients, LINE_BUDGET).flatMap((line) => {
     const sums = supportAlong(line, gradients, reach);
     const upTo = (position) => sums[reach + Math.round(position)];
@@ -70,14 +76,26 @@ function scoreSide({ nx, ny, worth, total, support }, start, end) {
   if (borne < LEAST_SIDE_SUPPORT * (to - from)) return null;
   const runOn = support(from - RUN_ON_LENGTH, from - 2) + support(to + 2, to + RUN_ON_LENGTH);
   const gaps = to - from - borne;
-  return worth * borne - GAP_COST * gaps - RUN_ON_COST * runOn - FAR_RUN_ON_COST * (total - borne);
+  const cornerGaps =
+    2 * RUN_ON_LENGTH - support(from, from + RUN_ON_LENGTH) - support(to - RUN_ON_LENGTH, to);
+  return (
+    worth * borne -
+    GAP_COST * gaps -
+    CORNER_GAP_COST * cornerGaps -
+    RUN_ON_COST * runOn -
+    FAR_RUN_ON_COST * (total - borne)
+  );
 }
 
-function isLikelyPage({ outline, sides, score }, pixels) {
+function demandsFor(edges) {
+  if (edges.some((side) => side.worth < 1)) return edges.length === 4 ? DEMANDS.dark : undefined;
+  return [undefined, DEMANDS.closeUp, DEMANDS.cutOff, DEMANDS.cutOff, DEMANDS.plain][edges.length];
+}
+
+function isLikelyPage({ outline, sides, score }, size, hasPrintBeyond) {
   const edges = sides.filter((side) => side.support);
-  const isPaleInside = edges.every((side) => side.worth === 1);
-  if (edges.length < (isPaleInside ? 2 : 4)) return false;
-  const demands = isPaleInside && edges.length === 4 ? PLAIN_PAGE : DOUBTFUL_PAGE;
+  const demands = demandsFor(edges);
+  if (!demands) return false;
   const edgeLength = sides.reduce(
     (sum, side, index) =>
       sum + (side.support ? distance(outline[index], outline[(index + 1) % 4]) : 0),
@@ -85,17 +103,20 @@ function isLikelyPage({ outline, sides, score }, pixels) {
   );
   return (
     score >= demands.leastScorePerPixel * edgeLength &&
-    areaOf(outline) >= demands.leastArea * pixels.width * pixels.height &&
-    isUsableOutline(outline, pixels)
+    areaOf(outline) >= demands.leastArea * size.width * size.height &&
+    isUsableOutline(outline, size) &&
+    !(demands.keepsAllPrint && edges.some(hasPrintBeyond))
   );
 }
 
 /**
  * The corners of the page in a small RGBA picture, or null if none stands out. Of all the outlines
- * that four straight edges make, it is the one whose sides the picture bears out best.
+ * that four straight edges make in its copy with the print `wiped` out, it is the best borne out.
  */
-export function findPage(pixels) {
-  const sides = candidateSides(pixels);
+export function findPage(pixels, wiped) {
+  const gradients = gradientsOf(pixels, wiped);
+  const hasPrintBeyond = printFinder(gradients);
+  const sides = candidateSides(gradients);
   const corners = sides.map((a) => sides.map((b) => cornerOf(a, b, pixels)));
   const followers = corners.map((row) => row.flatMap((corner, index) => (corner ? [index] : [])));
   const between = (before, side, after) =>
@@ -111,9 +132,8 @@ export function findPage(pixels) {
     );
     const ownSides = [a, b, c, d].map((index) => sides[index]);
     const rank = ownSides.every((side) => side.support) ? score : score * CUT_OFF_WORTH;
-    if (rank > best.rank && isLikelyPage({ outline, sides: ownSides, score }, pixels)) {
-      best = { rank, outline };
-    }
+    const page = { outline, sides: ownSides, score, rank };
+    if (rank > best.rank && isLikelyPage(page, pixels, hasPrintBeyond)) best = page;
   }
 
   // Each outline is met once, starting from its side with the lowest index.

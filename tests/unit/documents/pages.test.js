@@ -52,6 +52,42 @@ test('a flat scan is not cropped to a picture on it, and a blank has no edges', 
   expect(await detectIn(await drawn(''))).toBeNull();
 });
 
+test('a stripe that runs close beside an edge is not taken for it', async () => {
+  const photo = await pagePhoto({ seed: 5109, background: 'stripes', shadow: 0.45 });
+  expect(cornerError(await detectIn(photo.bytes), photo)).toBeLessThan(0.03);
+});
+
+describe('a close-up with one edge in view', () => {
+  const rows = (left, count, fill) =>
+    Array.from(
+      { length: 24 * count },
+      (_, at) =>
+        `<rect x="${left + (at % count) * 12}" y="${60 + Math.floor(at / count) * 28}" width="6" height="16" fill="${fill}"/>`,
+    ).join('');
+  const strip = '<polygon points="500,0 600,0 600,800 470,800" fill="#777"/>';
+
+  test('loses the table beside the page', async () => {
+    const corners = [
+      [0, 0],
+      [500, 0],
+      [470, 800],
+      [0, 800],
+    ];
+    const found = await detectIn(await drawn(strip + rows(40, 30, '#111')));
+    expect(cornerError(found, { corners, width: 600, height: 800 })).toBeLessThan(0.03);
+  });
+
+  test('is kept whole if the edge is a shadow, with print under it', async () => {
+    const print = rows(40, 30, '#111') + rows(520, 5, '#111');
+    expect(await detectIn(await drawn(strip + print))).toBeNull();
+  });
+
+  test('is not what a block of light text on a dark screen is', async () => {
+    const screen = '<rect width="600" height="800" fill="#111"/>';
+    expect(await detectIn(await drawn(screen + rows(100, 30, '#eee')))).toBeNull();
+  });
+});
+
 describe('a tilted page, half in shadow', () => {
   const ROWS = [300, 500, 700, 900];
   const content =
