@@ -16,6 +16,9 @@ export const GLANCE_PX = 480;
 export const FIRST_LOOK_PX = 960;
 export const SECOND_LOOK_PX = 2000;
 
+/** A large picture's likeliest spots are read at about this many pixels square. */
+export const SPOT_PX = 520;
+
 /** At full size a picture is searched in overlapping tiles, so that the search can be cancelled. */
 export const TILE_PX = 1400;
 export const TILE_OVERLAP_PX = 300;

@@ -4,7 +4,7 @@ import { useTask } from '../../hooks/useTask';
 import { decodeAll } from '../../services/codeScanner/codeScanner';
 import { hapticSuccess } from '../../stores/haptics';
 import { useImageScan } from '../../stores/imageScan';
-import { tileViews } from '../../utils/scanning/views';
+import { isLarge } from '../../utils/scanning/views';
 import { useShowScan } from './useShowScan';
 
 export function useImageSearch() {
@@ -19,8 +19,8 @@ export function useImageSearch() {
       decodeAll(image.uri, task, { isThorough }),
     );
     if (!codes) return undefined;
-    // A miss has been through every step, and only the tiles of a large picture have more to give.
-    const isExhausted = codes.length === 0 && tileViews(image).length === 0;
+    // A miss in a small picture has been through every step.
+    const isExhausted = codes.length === 0 && !isLarge(image);
     useImageScan.setState({ image, codes, isThorough: isThorough || isExhausted });
     if (codes.length > 0) hapticSuccess();
     return codes;

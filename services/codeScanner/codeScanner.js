@@ -10,19 +10,17 @@ const ONE_QUICK_TRY = { tryRotate: false, tryInvert: false, tryDownscale: false 
 const SHARE_OF_A_STEP = 0.12;
 
 /**
- * `[{ format, text, corners }]` for the codes in an image, in reading order. The search stops at
- * the first step that finds any, unless it `isThorough`.
+ * `[{ format, text, corners }]` for the codes in an image, in reading order. Unless it
+ * `isThorough`, the search stops at the first find, and looks closely at only parts of a large image.
  */
 export const decodeAll = (location, task, { isThorough = false } = {}) =>
   withImage(loadImage(location), async (image) => {
     let readings = [];
     let progress = 0;
-    for (const { run, isGlance } of searchSteps(image, isThorough)) {
+    const countFound = () => trustedCodes(readings).length;
+    for (const { run } of searchSteps(image, { isThorough, countFound })) {
       await checkpoint(task, progress, progress > 0 ? 'Looking closer' : undefined);
       readings = (await run()).reduce(withReading, readings);
-      const count = trustedCodes(readings).length;
-      // Where a glance shows several codes, a proper look is likely to show more.
-      if (!isThorough && (isGlance ? count === 1 : count > 0)) break;
       progress += (1 - progress) * SHARE_OF_A_STEP;
     }
     return inReadingOrder(trustedCodes(readings)).map(({ support, ...code }) => code);

@@ -8,9 +8,6 @@ import { decrypt } from '../../services/cipher/cipher';
 
 // The scan check has tests of its own, and here would only load the decoder.
 jest.mock('../../hooks/useScanCheck', () => ({ useScanCheck: () => undefined }));
-jest.mock('../../services/cipher/cryptoLibrary', () =>
-  require('../../services/cipher/cryptoLibrary.node'),
-);
 
 const show = (Screen) => renderRouter({ _layout: () => <Stack />, index: Screen });
 const choose = (name) => fireEvent.press(screen.getByRole('radio', { name }));

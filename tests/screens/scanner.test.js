@@ -39,9 +39,6 @@ jest.mock('expo-haptics', () => ({
 }));
 
 jest.mock('../../services/sharing/links');
-jest.mock('../../services/cipher/cryptoLibrary', () =>
-  require('../../services/cipher/cryptoLibrary.node'),
-);
 
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const DENIED = { status: 'denied', granted: false, canAskAgain: false };

@@ -1,4 +1,3 @@
-import qrcode from 'qrcode/lib/core/qrcode';
 import { LOGO_SHARE } from '../../constants/codes';
 import { AppError } from '../AppError';
 import { translation } from '../scene/matrix';
@@ -6,6 +5,7 @@ import { gradientAcross, groupNode, imageNode, pathNode } from '../scene/nodes';
 import { EYE_SIZE, eyePath } from './eyeShapes';
 import { MODULE_SHAPES } from './moduleShapes';
 import { byteLength, capacityFor, levelOf, qrOverflow } from './qrCapacity';
+import { qrModules } from './qrModules';
 import { recentResults } from './recentResults';
 
 const LOGO_INSET = 0.4;
@@ -34,7 +34,7 @@ function modulesFor(payload, style) {
   return recallModules(level + payload, () => {
     const overflow = qrOverflow(payload, style);
     if (overflow) throw new AppError('too-long', overflow.message);
-    return qrcode.create(segmentsOf(payload, level), { errorCorrectionLevel: level }).modules;
+    return qrModules(segmentsOf(payload, level), level);
   });
 }
 

@@ -77,6 +77,41 @@ test('a thorough search of a large photo also finds a tiny code', async () => {
   expect(await textsIn(desk, { isThorough: true })).toEqual(['large', 'tiny']);
 });
 
+/** A 12 MP photo of a page full of print, with small codes on it. */
+async function pageWith(codes) {
+  const lines = Array.from(
+    { length: 60 },
+    (_, line) =>
+      `<text x="150" y="${200 + 60 * line}" font-size="40">${'Lorem ipsum dolor sit amet. '.repeat(5)}</text>`,
+  );
+  const print = Buffer.from(`<svg width="3000" height="4000">${lines.join('')}</svg>`);
+  const pictures = codes.map(async ([format, text, left, top]) => ({
+    input: await codePng(format, text, { scale: 2 }),
+    left,
+    top,
+  }));
+  const page = sharp({ create: { width: 3000, height: 4000, channels: 3, background: '#EEE' } });
+  const layers = [{ input: print }, ...(await Promise.all(pictures))];
+  return saveMedia(await page.composite(layers).jpeg().toBuffer(), 'jpg');
+}
+
+test('a small barcode on a large page of print is found, and placed, by the first search', async () => {
+  const [code] = await decodeAll(await pageWith([['ean13', VALUES.ean13, 2100, 3300]]));
+  expect(code.text).toBe(VALUES.ean13);
+  expect(Math.abs(boundsOf(code.corners).left - 2130)).toBeLessThan(20);
+});
+
+test('more small codes than there are spots are all found', async () => {
+  const labels = [...'ABCDE'].map((name, at) => [
+    'code128',
+    `Label ${name}`,
+    300 + 500 * at,
+    700 * at,
+  ]);
+  const codes = await decodeAll(await pageWith(labels));
+  expect(codes.map(({ text }) => text)).toEqual(labels.map(([, text]) => text));
+});
+
 test('a picture with no code gives none, however small', async () => {
   expect(await decode(await saved(await deskWith(300, 200, [])))).toBeNull();
   expect(await decode(await saved(await deskWith(1, 1, [])))).toBeNull();
