@@ -8,11 +8,14 @@ export const LOSSES = {
     'The original is an XFA form, which only Adobe’s apps can draw. The new file has the pages shown here, without that form or its answers.',
   xfaRules:
     'The original is an XFA form. The new file has its pages and plain fields, without its calculations, its checks or any answers stored only as XFA.',
-  attachments: 'Attached files are left out, as they may tell of other pages.',
+  attachments: 'Attached files are not carried over. Only the original has them.',
 };
 
 /** For saved PDFs and signatures. */
 export const MAX_NAME_LENGTH = 80;
+
+/** The characters that a row shows of a long name, from its start and its end. */
+export const SHORT_NAME = { head: 16, tail: 18 };
 
 /** Pages become pictures at this resolution, for export and for recognition. */
 export const PAGE_PICTURE = { dotsPerInch: 200, maxSide: 4096, jpegQuality: 90 };

@@ -11,6 +11,7 @@ import { useTask } from '../../hooks/useTask';
 import { readPages } from '../../services/pdf/readPages';
 import { pagesIn, parseRanges } from '../../utils/pdf/parseRanges';
 import OnePdfTool from './parts/OnePdfTool';
+import PageBrowser from './parts/PageBrowser';
 import Pager from './parts/Pager';
 import PageStage from './parts/PageStage';
 import RangeField from './parts/RangeField';
@@ -81,6 +82,9 @@ function ExtractForm({ title, source, onRemove }) {
         Filled form fields are included. Scanned pages are recognised on this device, which takes
         longer and reads Latin script only.
       </AppText>
+      {scope === 'pages' ? (
+        <PageBrowser location={source.location} pageCount={source.pageCount} />
+      ) : null}
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import Inline from '../../components/Inline';
 import Page from '../../components/Page';
 import ReorderList from '../../components/ReorderList';
 import { merge } from '../../services/pdf/pdfEngine';
-import { resultName } from '../../utils/pdf/resultName';
+import { resultName } from '../../utils/pdf/names';
 import { countOf } from '../../utils/words';
 import NoPdfYet from './parts/NoPdfYet';
 import OrderedItem from './parts/OrderedItem';

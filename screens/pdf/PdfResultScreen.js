@@ -11,9 +11,12 @@ import LossNotice from './parts/LossNotice';
 import PdfDetail from './parts/PdfDetail';
 import PdfList from './parts/PdfList';
 
-/** The saved PDFs whose `ids` are given: one in detail, or several as a list. A tool adds their `losses`. */
+/**
+ * The saved PDFs whose `ids` are given: one in detail, or several as a list. The tool that made them
+ * can add their `losses`, and the `page` that it changed.
+ */
 export default function PdfResultScreen() {
-  const { ids = '', losses } = useLocalSearchParams();
+  const { ids = '', losses, page = 1 } = useLocalSearchParams();
   const wanted = useMemo(() => new Set(String(ids).split(',')), [ids]);
   const docs = pdfDocs.useAll().filter((doc) => wanted.has(doc.id));
 
@@ -25,7 +28,8 @@ export default function PdfResultScreen() {
     );
   }
   const notice = losses ? <LossNotice losses={losses.split(',')} /> : null;
-  if (wanted.size === 1) return <PdfDetail doc={docs[0]} notice={notice} />;
+  if (wanted.size === 1)
+    return <PdfDetail doc={docs[0]} notice={notice} firstPage={Number(page)} />;
 
   const saveAll = () => saveToFiles(docs.map(docFile));
   return (

@@ -8,6 +8,7 @@ import { pdfToImages } from '../../services/pdf/pagePictures';
 import { pagesIn, parseRanges } from '../../utils/pdf/parseRanges';
 import { countOf } from '../../utils/words';
 import OnePdfTool from './parts/OnePdfTool';
+import PageBrowser from './parts/PageBrowser';
 import PageImagesSheet from './parts/PageImagesSheet';
 import RangeField from './parts/RangeField';
 import SourceCard from './parts/SourceCard';
@@ -21,25 +22,42 @@ function ConvertForm({ title, source, onRemove }) {
   const run = useTask();
   const [typed, setTyped] = useState(source.pageCount > 1 ? `1-${source.pageCount}` : '1');
   const [format, setFormat] = useState('png');
-  const [images, setImages] = useState();
+  // Kept after the sheet is closed, so that a slip does not cost minutes of drawing.
+  const [made, setMade] = useState();
+  const [isShown, setShown] = useState(false);
   const { ranges, error } = parseRanges(typed, source.pageCount);
   const pages = ranges && pagesIn(ranges);
+  const isMade = made?.typed === typed && made.format === format;
 
-  const convert = async () =>
-    setImages(await run('Drawing pages', (task) => pdfToImages(source, pages, format, task)));
+  async function convert() {
+    if (!isMade) {
+      const images = await run('Drawing pages', (task) => pdfToImages(source, pages, format, task));
+      if (!images) return;
+      setMade({ typed, format, images });
+    }
+    setShown(true);
+  }
 
   const hint = pages ? `Makes ${countOf(pages.length, 'image')}.` : error;
   return (
     <Page
       title={title}
-      footer={<Button grow title="Convert" disabled={!pages} onPress={convert} />}
+      footer={
+        <Button
+          grow
+          title={isMade ? 'Show images' : 'Convert'}
+          disabled={!pages}
+          onPress={convert}
+        />
+      }
     >
       <SourceCard source={source} onRemove={onRemove} />
       <Card>
         <RangeField value={typed} error={error} hint={hint} onChangeText={setTyped} />
         <Segmented label="Format" options={FORMATS} value={format} onChange={setFormat} />
       </Card>
-      {images ? <PageImagesSheet images={images} onClose={() => setImages(undefined)} /> : null}
+      <PageBrowser location={source.location} pageCount={source.pageCount} />
+      {isShown ? <PageImagesSheet images={made.images} onClose={() => setShown(false)} /> : null}
     </Page>
   );
 }

@@ -4,9 +4,10 @@ import Card from '../../components/Card';
 import Page from '../../components/Page';
 import { split } from '../../services/pdf/pdfEngine';
 import { describeRange, parseRanges } from '../../utils/pdf/parseRanges';
-import { resultName } from '../../utils/pdf/resultName';
+import { resultName } from '../../utils/pdf/names';
 import { countOf } from '../../utils/words';
 import OnePdfTool from './parts/OnePdfTool';
+import PageBrowser from './parts/PageBrowser';
 import RangeField from './parts/RangeField';
 import SourceCard from './parts/SourceCard';
 import { useSaveResult } from './parts/useSaveResult';
@@ -35,6 +36,7 @@ function SplitForm({ title, source, onRemove }) {
       <Card>
         <RangeField value={typed} error={error} hint={hint} onChangeText={setTyped} />
       </Card>
+      <PageBrowser location={source.location} pageCount={source.pageCount} />
     </Page>
   );
 }

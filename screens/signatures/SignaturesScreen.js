@@ -32,7 +32,7 @@ export default function SignaturesScreen() {
       options: [
         { label: 'Export', value: exportOne },
         { label: 'Rename', value: (one) => renameRecord(signatures, one), variant: 'tinted' },
-        { label: 'Delete', value: remove, variant: 'danger' },
+        { label: 'Delete', value: remove, variant: 'tinted', tone: 'danger' },
       ],
     });
     await act?.(signature);

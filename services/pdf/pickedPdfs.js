@@ -1,4 +1,4 @@
-import { withoutExtension } from '../../utils/pdf/resultName';
+import { withoutExtension } from '../../utils/pdf/names';
 import { checkpoint } from '../../utils/tasks';
 import * as files from '../files/files';
 import { newTempPath } from '../files/media';

@@ -3,73 +3,16 @@ import sharp from 'sharp';
 import * as programs from '../support/pdfPrograms';
 import * as samples from '../support/samplePdfs';
 import { expect, test } from './support/app';
+import { drag, inkBox, isBlue, pdf, savedPdf, scribble } from './support/pdfTools';
 
 const LINK = 'https://example.com/menu';
 
-const pdf = async (name, bytes) => ({
-  name,
-  mimeType: 'application/pdf',
-  buffer: Buffer.from(await bytes),
-});
 const jpeg = async (name, bytes) => ({ name, mimeType: 'image/jpeg', buffer: await bytes });
 
 async function openTool(app, tool) {
   await app.open('/pdf');
   await app.tap(tool);
 }
-
-/** Saves the PDF on screen, and gives its path once qpdf has found it sound. */
-async function savedPdf(app, button = 'Save to files') {
-  const { path } = await app.download(button);
-  programs.qpdfCheck(path);
-  return path;
-}
-
-/** Drags through points given as shares of a picture's width and height. */
-async function drag(page, label, points) {
-  const area = page.getByRole('img', { name: label }).filter({ visible: true });
-  await area.hover();
-  const { x, y, width, height } = await area.boundingBox();
-  for (const [index, [across, down]] of points.entries()) {
-    await page.mouse.move(x + across * width, y + down * height, { steps: index === 0 ? 1 : 5 });
-    if (index === 0) await page.mouse.down();
-  }
-  await page.mouse.up();
-}
-
-const scribble = (page) =>
-  drag(page, 'Draw pad', [
-    [0.15, 0.7],
-    [0.3, 0.3],
-    [0.45, 0.7],
-    [0.6, 0.4],
-    [0.85, 0.6],
-  ]);
-
-/** The box around a picture's pixels that pass `isInk`, in shares of the picture. */
-async function inkBox(picture, isInk) {
-  const { data, info } = await sharp(picture)
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const box = { left: 1, top: 1, right: 0, bottom: 0 };
-  for (let at = 0; at < data.length; at += 4) {
-    if (!isInk(...data.subarray(at, at + 4))) continue;
-    const [x, y] = [
-      ((at / 4) % info.width) / info.width,
-      Math.floor(at / 4 / info.width) / info.height,
-    ];
-    Object.assign(box, {
-      left: Math.min(box.left, x),
-      top: Math.min(box.top, y),
-      right: Math.max(box.right, x),
-      bottom: y,
-    });
-  }
-  return box;
-}
-
-const isBlue = (red, green, blue, alpha) => alpha > 200 && blue > 180 && red < 80 && green < 110;
 
 test('acceptance check 6: PDFs of 2 and 3 pages merge into 5 pages in the chosen order', async ({
   app,

@@ -1,13 +1,13 @@
-const DASH = /\s*[-\u2010-\u2015\u2212]\s*/;
+import { countOf } from '../words';
 
-const pagesOf = (count) => (count === 1 ? '1 page' : `${count} pages`);
+const DASH = /\s*[-\u2010-\u2015\u2212]\s*/;
 
 function pageFault(text, group, pageCount) {
   if (/^\d*\.\d+$/.test(text)) return `Page numbers are whole numbers, so “${text}” is not one`;
   if (!/^\d+$/.test(text)) return `“${group}” is not a page or a range such as 1-3`;
   if (Number(text) === 0) return 'Pages start at 1, so there is no page 0';
   if (Number(text) > pageCount)
-    return `There is no page ${text}: this PDF has ${pagesOf(pageCount)}`;
+    return `There is no page ${text}: this PDF has ${countOf(pageCount, 'page')}`;
   return undefined;
 }
 

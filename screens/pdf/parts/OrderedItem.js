@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
+import { shortName } from '../../../utils/pdf/names';
 
 /** What a row of a ReorderList holds. */
 export default function OrderedItem({ leading, title, caption, onRemove }) {
@@ -9,7 +10,7 @@ export default function OrderedItem({ leading, title, caption, onRemove }) {
       {leading}
       <View style={styles.text}>
         <AppText variant="label" numberOfLines={2}>
-          {title}
+          {shortName(title)}
         </AppText>
         <AppText variant="caption" tone="muted" numberOfLines={1}>
           {caption}

@@ -15,6 +15,7 @@ export default function Pager({ page, pageCount, onChange }) {
     const typed = await prompt({
       title: 'Go to page',
       label: 'Page',
+      placeholder: `1 to ${pageCount}`,
       confirmLabel: 'Go',
       inputMode: 'numeric',
       validate: (text) => (isPage(text) ? undefined : `Enter a page from 1 to ${pageCount}`),

@@ -2,6 +2,7 @@ import IconButton from '../../../components/IconButton';
 import IconTile from '../../../components/IconTile';
 import ListCard from '../../../components/ListCard';
 import { shareFile } from '../../../stores/deliver';
+import { shortName } from '../../../utils/pdf/names';
 import { docCaption, docFile } from '../../../utils/pdf/savedPdf';
 
 /** A saved PDF in a list. */
@@ -17,7 +18,8 @@ export default function PdfCard({ doc, canShare, onPress }) {
   return (
     <ListCard
       leading={<IconTile icon="document-text-outline" tone="danger" size={44} />}
-      title={doc.name}
+      title={shortName(doc.name)}
+      label={doc.name}
       titleLines={2}
       caption={docCaption(doc)}
       trailing={canShare ? share : null}

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
@@ -11,18 +10,11 @@ import { deleteRecord, renameRecord } from '../../../stores/namedRecords';
 import { pdfDocs } from '../../../stores/pdfDocs';
 import { docCaption, docFile } from '../../../utils/pdf/savedPdf';
 import { PDF_TOOLS } from '../tools';
-import Pager from './Pager';
-import PageStage from './PageStage';
+import PageBrowser from './PageBrowser';
 import ToolSection from './ToolSection';
-import { usePagePreview } from './usePagePreview';
 
-const PREVIEW_SHARE = 0.44;
-
-export default function PdfDetail({ doc, notice }) {
+export default function PdfDetail({ doc, notice, firstPage }) {
   const goBack = useGoBack();
-  const { height } = useWindowDimensions();
-  const [page, setPage] = useState(1);
-  const preview = usePagePreview(doc.fileUri, page);
 
   function remove() {
     goBack();
@@ -48,9 +40,7 @@ export default function PdfDetail({ doc, notice }) {
       {notice}
       <Inline>
         <View style={styles.fill}>
-          <AppText variant="cardTitle" numberOfLines={2}>
-            {doc.name}
-          </AppText>
+          <AppText variant="cardTitle">{doc.name}</AppText>
           <AppText variant="caption" tone="muted">
             {docCaption(doc)}
           </AppText>
@@ -63,12 +53,7 @@ export default function PdfDetail({ doc, notice }) {
           onPress={() => renameRecord(pdfDocs, doc)}
         />
       </Inline>
-      <View>
-        <View style={{ height: height * PREVIEW_SHARE }}>
-          <PageStage preview={preview} />
-        </View>
-        <Pager page={page} pageCount={doc.pageCount} onChange={setPage} />
-      </View>
+      <PageBrowser location={doc.fileUri} pageCount={doc.pageCount} firstPage={firstPage} />
       <ToolSection
         title="Use in"
         tools={PDF_TOOLS.filter((tool) => tool.takesPdf)}

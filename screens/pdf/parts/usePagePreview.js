@@ -1,20 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
 import { PREVIEW_LONG_SIDE } from '../../../constants/pdf';
 import { pagePicture } from '../../../services/pdf/pagePictures';
 import { openPdf } from '../../../services/pdf/pdfEngine';
-import { once } from '../../../utils/once';
 
 const PREVIEW = { format: 'jpeg', size: { longSide: PREVIEW_LONG_SIDE } };
 
-/** The file stays open, and its pages drawn, until `close`. */
+/** Draws each page once. The file is opened when it is needed, and stays in memory until `close`. */
 function previewer(location) {
   let opened;
-  const open = once(() => (opened = openPdf(location)));
   const pictures = new Map();
   return {
     async picture(page, task) {
-      if (!pictures.has(page))
-        pictures.set(page, await pagePicture(await open(), page, PREVIEW, task));
+      if (!pictures.has(page)) {
+        opened ??= openPdf(location);
+        pictures.set(page, await pagePicture(await opened, page, PREVIEW, task));
+      }
       return pictures.get(page);
     },
     close() {
@@ -23,32 +24,31 @@ function previewer(location) {
         (reader) => reader.close(),
         () => {},
       );
+      opened = undefined;
     },
   };
 }
 
 /** Gives `{ picture }`, `{ error }`, or neither while the page is drawn or there is no file. */
 export function usePagePreview(location, page) {
-  const file = useRef(null);
+  const file = useMemo(() => location && previewer(location), [location]);
   const [result, setResult] = useState({});
+  // Results and tools pile up on each other, and only the top one should hold its file.
+  const shownFile = useIsFocused() ? file : undefined;
+
+  useEffect(() => shownFile?.close, [shownFile]);
 
   useEffect(() => {
-    if (!location) return undefined;
-    file.current = previewer(location);
-    return file.current.close;
-  }, [location]);
-
-  useEffect(() => {
-    if (!location) return undefined;
+    if (!shownFile) return undefined;
     const controller = new AbortController();
     const show = (outcome) =>
-      controller.signal.aborted || setResult({ location, page, ...outcome });
-    file.current.picture(page, { signal: controller.signal }).then(
+      controller.signal.aborted || setResult({ file: shownFile, page, ...outcome });
+    shownFile.picture(page, { signal: controller.signal }).then(
       (picture) => show({ picture }),
       (error) => show({ error }),
     );
     return () => controller.abort();
-  }, [location, page]);
+  }, [shownFile, page]);
 
-  return result.location === location && result.page === page ? result : {};
+  return result.file === file && result.page === page ? result : {};
 }

@@ -9,7 +9,7 @@ import { SPACE } from '../../../constants/layout';
 import { useOpenExport } from '../../../hooks/useOpenExport';
 import { addImage } from '../../../services/pdf/pdfEngine';
 import { FIRST_PLACEMENT, stampRegion, stampedPicture } from '../../../utils/pdf/placement';
-import { resultName } from '../../../utils/pdf/resultName';
+import { resultName } from '../../../utils/pdf/names';
 import Pager from '../parts/Pager';
 import PageStage from '../parts/PageStage';
 import { usePagePreview } from '../parts/usePagePreview';
@@ -32,10 +32,9 @@ export default function StampEditor({ title, source, scene, chooser, change, onR
   const region = scene && preview.picture && stampRegion(placement, preview.picture, scene);
   const name = resultName(source.name, change);
 
-  const savePdf = () =>
-    saveResult('Saving', async (task) => [
-      { name, ...(await addImage(source.location, page, region, scene, task)) },
-    ]);
+  const stamp = async (task) => [
+    { name, ...(await addImage(source.location, page, region, scene, task)) },
+  ];
 
   function exportPicture() {
     setExported(placement);
@@ -45,7 +44,7 @@ export default function StampEditor({ title, source, scene, chooser, change, onR
 
   const finish = source.picture
     ? { title: 'Export', onPress: exportPicture }
-    : { title: 'Save PDF', onPress: savePdf };
+    : { title: 'Save PDF', onPress: () => saveResult('Saving', stamp, page) };
   return (
     <Page
       title={title}

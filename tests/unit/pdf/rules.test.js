@@ -8,7 +8,7 @@ import {
   sentTo,
   stampRegion,
 } from '../../../utils/pdf/placement';
-import { resultName } from '../../../utils/pdf/resultName';
+import { resultName, shortName } from '../../../utils/pdf/names';
 import { toSvg } from '../../../utils/scene/toSvg';
 import { extendStroke, signatureScene } from '../../../utils/signatures/strokes';
 
@@ -108,6 +108,15 @@ test('a long name gives way to what was done', () => {
   const name = resultName('x'.repeat(200), 'pages 1-2');
   expect(name).toHaveLength(MAX_NAME_LENGTH);
   expect(name).toMatch(/x pages 1-2$/);
+});
+
+test('a row shows both ends of a long name, so that the results of one file differ', () => {
+  const long = 'Master services agreement between Acme and Globex';
+  expect([`${long} pages 1-2`, 'x'.repeat(60), 'Lease signed'].map(shortName)).toEqual([
+    'Master services… Globex pages 1-2',
+    `${'x'.repeat(16)}…${'x'.repeat(18)}`,
+    'Lease signed',
+  ]);
 });
 
 describe('signatures', () => {
