@@ -33,6 +33,12 @@ function sellerDocument(stored) {
   return { version, items: [{ ...profile, nextInvoiceNo }], rejected };
 }
 
+async function addMedia(media) {
+  for (const [path, { staged }] of media) {
+    if (!(await files.exists(path))) await files.move(staged, path);
+  }
+}
+
 /**
  * Replaces everything stored with an opened backup. Files go first and removals last, so that a stop
  * part-way leaves no record without its files; restoring again completes it.
@@ -44,9 +50,8 @@ export async function restoreBackup({ documents, media }) {
     sellerDocument(documents.get(sellerProfile.key)),
   );
   try {
-    for (const [path, { staged }] of media) {
-      if (!(await files.exists(path))) await files.move(staged, path);
-    }
+    // This also waits for the sweep of unused media, which could take a file that the backup needs.
+    await storage.withWritesHeld(() => addMedia(media));
     for (const [key, value] of wanted) await storage.put(key, value);
     for (const key of await storage.list()) {
       if (!wanted.has(key)) await storage.remove(key);

@@ -18,21 +18,19 @@ const FONTS = {
   ...Ionicons.font,
 };
 
-async function openSandbox() {
-  await loadCollections();
-  await tidyFiles();
-}
-
 // Each part reports its own trouble, and none is a reason to keep the app shut.
-const startUp = () => Promise.allSettled([loadAsync(FONTS), openSandbox()]);
+const startUp = () => Promise.allSettled([tidyFiles(), loadCollections(), loadAsync(FONTS)]);
 
 /** Holds the splash until fonts and records are in, and saves whenever the app leaves the front. */
 export function useStartUp() {
-  const isReady = !useLoaded(startUp).isLoading;
+  const { value: outcomes } = useLoaded(startUp);
 
   useEffect(() => {
-    if (isReady) hide();
-  }, [isReady]);
+    if (!outcomes) return;
+    hide();
+    const sweep = outcomes[0].value;
+    sweep?.().catch(() => {});
+  }, [outcomes]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
@@ -41,5 +39,5 @@ export function useStartUp() {
     return () => subscription.remove();
   }, []);
 
-  return isReady;
+  return Boolean(outcomes);
 }

@@ -54,7 +54,10 @@ export async function writeBackup(task) {
   await writer.add(headerLine(createdAt));
   for (const key of await storage.list()) {
     await checkpoint(task, 0, 'Records');
-    for (const line of linesOfDocument(key, await storage.get(key))) {
+    const value = await storage.get(key);
+    // Both of its files were damaged, and have just been set aside.
+    if (value === undefined) continue;
+    for (const line of linesOfDocument(key, value)) {
       mediaMentionedIn(await writer.add(line)).forEach((path) => media.add(path));
     }
   }

@@ -9,6 +9,7 @@ export const RECORDS_FOLDER = 'records';
  */
 export function createFileStorage(files, { onDamage }) {
   const queues = new Map();
+  let hold = Promise.resolve();
   const mainOf = (key) => `${RECORDS_FOLDER}/${key}.json`;
   const copyOf = (key) => `${RECORDS_FOLDER}/${key}.copy`;
   const tempOf = (key) => `${RECORDS_FOLDER}/${key}.tmp`;
@@ -54,8 +55,14 @@ export function createFileStorage(files, { onDamage }) {
   return {
     /** Resolves to undefined when nothing is stored under the key. */
     get: (key) => inTurn(key, () => read(key)),
-    put: (key, value) => inTurn(key, () => write(key, JSON.stringify(value))),
-    remove: (key) => inTurn(key, () => erase(key)),
+    put: (key, value) => inTurn(key, () => hold.then(() => write(key, JSON.stringify(value)))),
+    remove: (key) => inTurn(key, () => hold.then(() => erase(key))),
+    /** Runs `work` after any earlier one. No `put` or `remove` starts until it has ended. */
+    withWritesHeld(work) {
+      const result = hold.then(work);
+      hold = result.catch(() => {});
+      return result;
+    },
     async list() {
       const names = await files.list(RECORDS_FOLDER);
       const keys = names.map((name) => /^(.+)\.(json|copy)$/.exec(name)?.[1]);

@@ -58,6 +58,16 @@ test('a backup saved again with a BOM, CRLF and blank lines restores the same', 
   expect(await everythingStored()).toEqual(before);
 });
 
+test('a design whose files are both damaged does not spoil the backup', async () => {
+  saveCode({ format: 'qr', payload: 'kept' });
+  await files.write('records/canvas-2.json', '{"version":1,"canv');
+  const backup = await files.readText((await makeBackup()).location);
+  await freshStart();
+  await restoreFrom(backup);
+  expect(codes.all()).toHaveLength(1);
+  expect(await storage.list()).not.toContain('canvas-2');
+});
+
 test('a restore replaces newer records but never lowers the invoice counter', async () => {
   const backup = await fillAndBackUp();
   saveCode({ format: 'qr', payload: 'later' });

@@ -43,7 +43,8 @@ describe.each([
   beforeAll(async () => {
     await freshStart();
     await open();
-    await tidyFiles();
+    const sweep = await tidyFiles();
+    await sweep();
   });
 
   test('every record loads with every field', () => {

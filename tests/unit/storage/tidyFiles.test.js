@@ -11,8 +11,21 @@ test('only passing files and media that nothing refers to are deleted', async ()
   await storage.put('canvas-1', { layers: [{ props: { uri: logo } }] });
   await files.write('records/codes.json.damaged-1', `{"logoUri":"${inDamagedFile}","na`);
 
-  await tidyFiles();
+  const sweep = await tidyFiles();
+  await sweep();
 
   const remaining = await Promise.all([logo, inDamagedFile, unused, exported].map(files.exists));
   expect(remaining).toEqual([true, true, false, false]);
+});
+
+test('the sweep spares what is added, or deleted with Undo still on offer, after the start', async () => {
+  const logo = await saveMedia('picture', 'png');
+  await storage.put('canvas-2', { logo });
+  const sweep = await tidyFiles();
+  const justPicked = await saveMedia('picture', 'png');
+
+  await Promise.all([sweep(), storage.remove('canvas-2')]);
+
+  expect(await Promise.all([logo, justPicked].map(files.exists))).toEqual([true, true]);
+  expect(await storage.get('canvas-2')).toBeUndefined();
 });
