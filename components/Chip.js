@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../constants/layout';
 import { useTheme } from '../contexts/theme';
+import { withThousands } from '../utils/words';
 import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
@@ -10,14 +11,19 @@ export default function Chip({ label, icon, count, selected, style, ...props }) 
   const ink = selected ? 'onFill' : 'text';
   const fill = { backgroundColor: selected ? colors.accentFill : colors.field };
   return (
-    <Tappable label={label} style={[styles.chip, fill, style]} {...props}>
+    <Tappable
+      label={label}
+      accessibilityHint={count?.toString()}
+      style={[styles.chip, fill, style]}
+      {...props}
+    >
       {icon ? <Icon name={icon} size={16} tone={ink} /> : null}
       <AppText variant="label" tone={ink} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
       {count === undefined ? null : (
         <AppText variant="badge" tone={selected ? 'onFill' : 'muted'}>
-          {count}
+          {withThousands(count)}
         </AppText>
       )}
     </Tappable>

@@ -1,13 +1,48 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/layout';
 import Chip from './Chip';
 import Labelled from './Labelled';
+
+/** Scrolls sideways, and brings the chip that lies at `chosen` ({ x, width }) into view. */
+function Strip({ chosen, children }) {
+  const strip = useRef();
+  const scrolled = useRef(0);
+  const [width, setWidth] = useState(0);
+
+  useEffect(() => {
+    if (!chosen || width === 0) return;
+    const isInView =
+      chosen.x >= scrolled.current && chosen.x + chosen.width <= scrolled.current + width;
+    if (!isInView) strip.current.scrollTo({ x: chosen.x - (width - chosen.width) / 2 });
+  }, [chosen, width]);
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.x)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      style={styles.bleed}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /**
  * One choice among `options` ({ value, label, icon?, count?, disabled? }). They wrap, or with
  * `scroll` run sideways to the edges of a parent padded by 16. Children follow the last chip.
  */
 export default function ChipGroup({ label, hint, options, value, onChange, scroll, children }) {
+  const [places, setPlaces] = useState({});
+  const placing =
+    (choice) =>
+    ({ nativeEvent: { layout } }) =>
+      setPlaces((known) => ({ ...known, [choice]: layout }));
   const chips = (
     <View
       role="radiogroup"
@@ -21,6 +56,7 @@ export default function ChipGroup({ label, hint, options, value, onChange, scrol
           aria-checked={choice === value}
           selected={choice === value}
           repeatable
+          onLayout={scroll ? placing(choice) : undefined}
           onPress={() => onChange(choice)}
           {...chip}
         />
@@ -30,18 +66,7 @@ export default function ChipGroup({ label, hint, options, value, onChange, scrol
   );
   return (
     <Labelled label={label} hint={hint}>
-      {scroll ? (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.bleed}
-        >
-          {chips}
-        </ScrollView>
-      ) : (
-        chips
-      )}
+      {scroll ? <Strip chosen={places[value]}>{chips}</Strip> : chips}
     </Labelled>
   );
 }

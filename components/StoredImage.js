@@ -9,7 +9,8 @@ export default function StoredImage({ location, label, resizeMode = 'contain', s
   return (
     <Image
       source={{ uri }}
-      alt={label}
+      aria-label={label}
+      accessible={Boolean(label)}
       resizeMode={resizeMode}
       resizeMethod="resize"
       style={style}

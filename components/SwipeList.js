@@ -7,6 +7,8 @@ import Tappable from './Tappable';
 
 const OPEN_WIDTH = 76;
 
+const hasChanged = (was, now) => was.item !== now.item || was.renderItem !== now.renderItem;
+
 function SwipeAction({ icon, fill, ...props }) {
   const { colors } = useTheme();
   return (
@@ -23,7 +25,8 @@ function SwipeAction({ icon, fill, ...props }) {
 
 /**
  * A virtualised list of records. Swiping a row left uncovers `onDelete`, and right `onFavorite`.
- * `renderItem(record)` gives a ListCard, and `labelOf(record)` names it for screen readers.
+ * `renderItem(record)` gives a ListCard, and `labelOf(record)` names it for screen readers. A
+ * row is drawn again only when its record or `renderItem` changes, so a long list keeps that stable.
  */
 export default function SwipeList({
   data,
@@ -64,6 +67,8 @@ export default function SwipeList({
 
   const renderRow = ({ item }, rows) => (
     <SwipeRow
+      item={{ item, renderItem }}
+      shouldItemUpdate={hasChanged}
       leftOpenValue={OPEN_WIDTH}
       rightOpenValue={-OPEN_WIDTH}
       disableLeftSwipe={!canDelete(item)}
@@ -82,7 +87,8 @@ export default function SwipeList({
       renderItem={renderRow}
       closeOnRowBeginSwipe
       initialNumToRender={8}
-      windowSize={7}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, SPACE } from '../constants/layout';
 import { FACES, MAX_FONT_SCALE } from '../constants/typography';
@@ -9,7 +9,7 @@ import Labelled from './Labelled';
 const SECRET_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 
 /** A labelled TextInput. `secret` masks it and adds an eye; `hideLabel` keeps the label for screen readers. */
-export default function TextField({
+function TextField({
   label,
   hideLabel,
   hint,
@@ -77,6 +77,9 @@ export default function TextField({
     </Labelled>
   );
 }
+
+// A form tells all its fields of a change to a list of lines, and a long invoice has hundreds.
+export default memo(TextField);
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field, borderWidth: 1.5 },

@@ -1,3 +1,6 @@
+import { checkpoint } from './tasks';
+
+const PREPARED_AT_A_TIME = 200;
 const NON_ASCII = /[^\x20-\x7e]/;
 
 /** Lower case and without accents, so that "cafe" finds "Café". */
@@ -11,19 +14,30 @@ export const foldText = (text) =>
 
 /**
  * Makes `search(records, query)`, which keeps the records whose `textOf(record)` holds every word
- * of the query. Records never change in place, so each one's text is folded once.
+ * of the query. Records never change in place, so each one's text is folded once;
+ * `search.prepare(records, task)` does that ahead of the first query, without holding the screen.
  */
 export function createSearch(textOf) {
   const folded = new WeakMap();
 
   function foldedText(record) {
-    if (!folded.has(record)) folded.set(record, foldText(textOf(record)));
-    return folded.get(record);
+    let text = folded.get(record);
+    if (text === undefined) folded.set(record, (text = foldText(textOf(record))));
+    return text;
   }
 
-  return (records, query) =>
+  const search = (records, query) =>
     foldText(query)
       .split(/\s+/)
       .filter(Boolean)
       .reduce((kept, word) => kept.filter((record) => foldedText(record).includes(word)), records);
+
+  search.prepare = async (records, task) => {
+    for (let start = 0; start < records.length; start += PREPARED_AT_A_TIME) {
+      await checkpoint(task);
+      records.slice(start, start + PREPARED_AT_A_TIME).forEach(foldedText);
+    }
+  };
+
+  return search;
 }

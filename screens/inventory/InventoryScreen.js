@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -9,6 +9,7 @@ import Page from '../../components/Page';
 import SearchField from '../../components/SearchField';
 import SwipeList from '../../components/SwipeList';
 import { SPACE } from '../../constants/layout';
+import { useSearch } from '../../hooks/useSearch';
 import { tempFile } from '../../services/files/media';
 import { shareFile } from '../../stores/deliver';
 import { inventory } from '../../stores/inventory';
@@ -31,8 +32,12 @@ export default function InventoryScreen() {
   const items = inventory.useAll();
   const [query, setQuery] = useState('');
   const [editing, setEditing] = useState(null);
-  const shown = searchItems(items, query);
-  const units = shown.reduce((sum, item) => sum + item.quantity, 0);
+  const { found, rows } = useSearch(searchItems, items, query);
+  const renderItem = useCallback(
+    (item) => <ItemCard item={item} onPress={() => setEditing(item)} />,
+    [],
+  );
+  const units = found.reduce((sum, item) => sum + item.quantity, 0);
 
   function remove(item) {
     setEditing(null);
@@ -61,7 +66,7 @@ export default function InventoryScreen() {
     <View style={styles.header}>
       <SearchField label="Search inventory" value={query} onChangeText={setQuery} />
       <AppText variant="caption" tone="muted">
-        {countOf(shown.length, 'item')} · {countOf(units, 'unit')}
+        {countOf(found.length, 'item')} · {countOf(units, 'unit')}
       </AppText>
     </View>
   );
@@ -97,12 +102,12 @@ export default function InventoryScreen() {
       }
     >
       <SwipeList
-        data={shown}
+        data={rows}
         header={items.length > 0 ? header : null}
         empty={empty}
         labelOf={nameOf}
         onDelete={remove}
-        renderItem={(item) => <ItemCard item={item} onPress={() => setEditing(item)} />}
+        renderItem={renderItem}
       />
       {editing ? (
         <ItemSheet item={editing} onDelete={remove} onClose={() => setEditing(null)} />

@@ -1,105 +1,71 @@
-import { useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import ChipGroup from '../../components/ChipGroup';
-import CodeCard from '../../components/CodeCard';
-import IconButton from '../../components/IconButton';
 import Inline from '../../components/Inline';
 import SwipeList from '../../components/SwipeList';
+import { useSearch } from '../../hooks/useSearch';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { toggleFavorite } from '../../stores/codeActions';
 import { codes } from '../../stores/codes';
 import { folders } from '../../stores/folders';
+import { useLibraryView } from '../../stores/libraryView';
 import { filtersWith, searchCodes, titleOf } from '../../utils/library/filters';
 import { countOf } from '../../utils/words';
+import CodeRow from './CodeRow';
 import { deleteCode } from './deleteCode';
+import FilterChips from './FilterChips';
 import NoCodes from './NoCodes';
 import SelectionBar, { SELECTION_BAR_HEIGHT } from './SelectionBar';
-import StarButton from './StarButton';
+
+function toggled(selection, id) {
+  const next = new Set(selection);
+  if (!next.delete(id)) next.add(id);
+  return next;
+}
 
 export default function CodeList({ query, header }) {
-  const router = useRouter();
   const clearance = useTabBarClearance();
   const allCodes = codes.useAll();
   const allFolders = folders.useAll();
-  const [wantedId, setWantedId] = useState('all');
+  const wantedId = useLibraryView((view) => view.filterId);
   const [selection, setSelection] = useState(null);
 
   const filters = useMemo(() => filtersWith(allFolders), [allFolders]);
   const filterId = filters[wantedId] ? wantedId : 'all';
-  const options = useMemo(
-    () =>
-      Object.entries(filters).map(([value, { label, icon, keeps }]) => ({
-        value,
-        label,
-        icon,
-        count: allCodes.filter(keeps).length,
-      })),
-    [filters, allCodes],
+  const filtered = useMemo(
+    () => allCodes.filter(filters[filterId].keeps),
+    [allCodes, filters, filterId],
   );
-  const shown = searchCodes(allCodes.filter(filters[filterId].keeps), query);
+  const { found, rows } = useSearch(searchCodes, filtered, query);
   const selectedIds = selection
-    ? shown.filter((code) => selection.has(code.id)).map((code) => code.id)
+    ? found.filter((code) => selection.has(code.id)).map((code) => code.id)
     : [];
 
-  function toggleSelected({ id }) {
-    const next = new Set(selection);
-    if (!next.delete(id)) next.add(id);
-    setSelection(next);
-  }
-
-  function renderCode(code) {
-    if (selection) {
-      const isSelected = selection.has(code.id);
-      const tick = (
-        <IconButton
-          aria-hidden
-          icon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          tone={isSelected ? 'accent' : 'muted'}
-          repeatable
-          onPress={() => toggleSelected(code)}
-        />
-      );
-      return (
-        <CodeCard
-          code={code}
-          role="checkbox"
-          aria-checked={isSelected}
-          repeatable
-          trailing={tick}
-          onPress={() => toggleSelected(code)}
-        />
-      );
-    }
-    return (
-      <CodeCard
+  const renderCode = useCallback(
+    (code) => (
+      <CodeRow
         code={code}
-        trailing={<StarButton code={code} />}
-        onPress={() => router.push({ pathname: '/code', params: { id: code.id } })}
-        onLongPress={() => toggleSelected(code)}
+        isSelected={selection?.has(code.id)}
+        onSelect={(id) => setSelection((now) => toggled(now, id))}
       />
-    );
-  }
+    ),
+    [selection],
+  );
 
   const controls = (
     <View>
-      <ChipGroup scroll options={options} value={filterId} onChange={setWantedId}>
-        <Chip label="Folders" icon="create-outline" onPress={() => router.push('/folders')} />
-      </ChipGroup>
+      <FilterChips filters={filters} filterId={filterId} codes={allCodes} />
       <Inline gap={0} style={styles.summary}>
         <AppText variant="label" tone="muted" style={styles.count}>
-          {selection ? `${selectedIds.length} selected` : countOf(shown.length, 'code')}
+          {selection ? `${selectedIds.length} selected` : countOf(found.length, 'code')}
         </AppText>
         {selection ? (
           <Button
             title="Select all"
             variant="plain"
             compact
-            onPress={() => setSelection(new Set(shown.map((code) => code.id)))}
+            onPress={() => setSelection(new Set(found.map((code) => code.id)))}
           />
         ) : null}
         <Button
@@ -116,8 +82,7 @@ export default function CodeList({ query, header }) {
   return (
     <>
       <SwipeList
-        data={shown}
-        extraData={selection}
+        data={rows}
         header={
           <>
             {header}

@@ -73,7 +73,7 @@ export default function CodeOptions({ code }) {
             icon="cube-outline"
             tone="warning"
             title="Add to inventory"
-            onPress={() => addToInventory({ format, text: payload })}
+            onPress={() => addToInventory({ format, text: payload, name: code.name })}
           />
         ) : null}
       </Section>

@@ -5,13 +5,14 @@ import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { createFolder } from '../../stores/folderActions';
 import { folders } from '../../stores/folders';
+import { byName } from '../../utils/library/filters';
 import { askFolderName } from './askFolderName';
 
 const UNFILED = { id: null, name: 'Unfiled' };
 
 /** `onPick` gets a folder, whose id is null for Unfiled. */
 export default function FolderSheet({ visible, currentId, onPick, onClose }) {
-  const choices = [UNFILED, ...folders.useAll()];
+  const choices = [UNFILED, ...byName(folders.useAll())];
 
   async function pickNew() {
     const name = await askFolderName();

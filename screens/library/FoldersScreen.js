@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -7,7 +8,9 @@ import Page from '../../components/Page';
 import { codes } from '../../stores/codes';
 import { createFolder, deleteFolder } from '../../stores/folderActions';
 import { folders } from '../../stores/folders';
+import { showInLibrary } from '../../stores/libraryView';
 import { showUndoToast } from '../../stores/overlays';
+import { byName } from '../../utils/library/filters';
 import { countOf } from '../../utils/words';
 import { askFolderName } from './askFolderName';
 
@@ -25,9 +28,15 @@ const remove = (folder) =>
   showUndoToast('Folder deleted', deleteFolder(folder.id), 'Its codes are in Unfiled');
 
 export default function FoldersScreen() {
-  const allFolders = folders.useAll();
+  const router = useRouter();
+  const allFolders = byName(folders.useAll());
   const allCodes = codes.useAll();
   const countIn = (folder) => allCodes.filter((code) => code.folderId === folder.id).length;
+
+  function open(folder) {
+    showInLibrary(folder.id);
+    router.dismissTo('/library');
+  }
 
   return (
     <Page title="Folders" footer={<Button title="New folder" icon="add" grow onPress={add} />}>
@@ -43,16 +52,24 @@ export default function FoldersScreen() {
           key={folder.id}
           leading={<IconTile icon="folder" />}
           title={folder.name}
-          label={`Rename ${folder.name}`}
+          titleLines={2}
           caption={countOf(countIn(folder), 'code')}
-          onPress={() => rename(folder)}
+          onPress={() => open(folder)}
           trailing={
-            <IconButton
-              icon="trash-outline"
-              tone="danger"
-              label={`Delete ${folder.name}`}
-              onPress={() => remove(folder)}
-            />
+            <>
+              <IconButton
+                icon="create-outline"
+                tone="muted"
+                label={`Rename ${folder.name}`}
+                onPress={() => rename(folder)}
+              />
+              <IconButton
+                icon="trash-outline"
+                tone="danger"
+                label={`Delete ${folder.name}`}
+                onPress={() => remove(folder)}
+              />
+            </>
           }
         />
       ))}

@@ -1,10 +1,11 @@
-import { useRouter } from 'expo-router';
+import { useIsFocused, useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { RADIUS, SHADOW, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { useToastFloor } from '../../hooks/useToastFloor';
 import { codes } from '../../stores/codes';
@@ -23,6 +24,7 @@ export default function SelectionBar({ ids, onDone }) {
   const onLayout = useToastFloor(bottom);
   const [isMoving, setMoving] = useState(false);
   const disabled = ids.length === 0;
+  useHardwareBack(onDone, useIsFocused());
 
   function move(folder) {
     moveCodes(ids, folder.id);
@@ -42,6 +44,7 @@ export default function SelectionBar({ ids, onDone }) {
       onLayout={onLayout}
       style={[styles.bar, { bottom, backgroundColor: colors.card, borderColor: colors.border }]}
     >
+      <IconButton icon="close" tone="muted" label="Stop selecting" onPress={onDone} />
       <Button
         title="Labels"
         icon="print-outline"
@@ -80,8 +83,8 @@ const styles = StyleSheet.create({
     minHeight: SELECTION_BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.sm,
+    gap: SPACE.xs,
+    padding: SPACE.xs,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     ...SHADOW.floating,

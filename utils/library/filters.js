@@ -1,6 +1,6 @@
 import { CODE_FORMATS } from '../codes/formats';
 import { CONTENT_TYPES, describePayload } from '../payloads/contentTypes';
-import { createSearch } from '../search';
+import { createSearch, foldText } from '../search';
 
 export const CODE_FILTERS = {
   all: { label: 'All', keeps: () => true },
@@ -11,11 +11,14 @@ export const CODE_FILTERS = {
   favorites: { label: 'Favourites', keeps: (code) => code.favorite },
 };
 
+export const byName = (folders) =>
+  [...folders].sort((a, b) => (foldText(a.name) < foldText(b.name) ? -1 : 1));
+
 /** The fixed filters, then one for each folder and for Unfiled, by id. */
 export function filtersWith(folders) {
   if (folders.length === 0) return CODE_FILTERS;
   const ids = new Set(folders.map((folder) => folder.id));
-  const byFolder = folders.map(({ id, name }) => [
+  const byFolder = byName(folders).map(({ id, name }) => [
     id,
     { label: name, icon: 'folder-outline', keeps: (code) => code.folderId === id },
   ]);
@@ -26,11 +29,15 @@ export function filtersWith(folders) {
 export const titleOf = (code) => code.name || describePayload(code.payload);
 
 // Wi-Fi passwords and ciphertext are not searched.
+function openContentOf({ contentType, encrypted, payload }) {
+  if (encrypted) return describePayload(payload);
+  return contentType === 'wifi' ? CONTENT_TYPES.wifi.parse(payload.trimStart())?.ssid : payload;
+}
+
 function searchTextOf(code) {
-  const isSecret = code.encrypted || code.contentType === 'wifi';
-  const content = isSecret ? describePayload(code.payload) : code.payload;
+  const content = openContentOf(code);
   const kinds = `${CODE_FORMATS[code.format]?.label} ${CONTENT_TYPES[code.contentType]?.label}`;
-  return `${code.name ?? ''} ${content} ${kinds}`;
+  return `${code.name ?? ''} ${content ?? ''} ${kinds}`;
 }
 
 export const searchCodes = createSearch(searchTextOf);

@@ -12,6 +12,7 @@ import { invoices } from '../../../stores/invoices';
 import { flushCollections } from '../../../stores/savedCollections';
 import { filtersWith, searchCodes, titleOf } from '../../../utils/library/filters';
 import { folderNameProblem } from '../../../utils/library/names';
+import { createSearch } from '../../../utils/search';
 import { freshStart } from '../../support/freshStart';
 
 const scan = (text) => recordScan({ format: 'qr', text });
@@ -84,6 +85,22 @@ test('Wi-Fi passwords and ciphertext are in no title and no search', () => {
   expect(secrets.map(titleOf).join()).not.toContain('flatwhite');
   expect(found('flatwhite')).toEqual([]);
   expect(found('corner')).toHaveLength(1);
+});
+
+test('a prepared search reads no record again', async () => {
+  const textOf = jest.fn((record) => record.name);
+  const search = createSearch(textOf);
+  const records = Array.from({ length: 450 }, (_, n) => ({ name: `Shelf ${n}` }));
+  await search.prepare(records, {});
+  textOf.mockClear();
+  expect(search(records, '449')).toEqual([{ name: 'Shelf 449' }]);
+  expect(textOf).not.toHaveBeenCalled();
+});
+
+test('folders are listed by name', () => {
+  for (const name of ['Écoles', 'Zoo', 'bakery']) createFolder(name);
+  const labels = Object.values(filtersWith(folders.all())).map(({ label }) => label);
+  expect(labels.slice(-4)).toEqual(['bakery', 'Écoles', 'Zoo', 'Unfiled']);
 });
 
 test('a duplicate keeps the payload and style under a new id', () => {
