@@ -2,7 +2,7 @@ import { nameOf } from '../utils/inventory/itemForm';
 import { countScan } from './inventoryActions';
 import { showToast } from './overlays';
 
-/** Counts one `{ format, text }` and says so in a toast with Undo. Returns the item. */
+/** Counts one `{ format, text, name? }` and says so in a toast with Undo. Returns the item. */
 export function addToInventory(code) {
   const { item, isNew, undo } = countScan(code);
   showToast({

@@ -13,11 +13,11 @@ export function changeQuantity(id, change) {
 }
 
 /** Adds one to the item with this code, or starts an item at 1. Returns `{ item, isNew, undo }`. */
-export function countScan({ format, text }) {
+export function countScan({ format, text, name }) {
   const known = findByBarcode(inventory.all(), { format, barcode: text });
   const item = known
     ? changeQuantity(known.id, 1)
-    : saveItem({ format, barcode: text, name: '', quantity: 1 });
+    : saveItem({ format, barcode: text, name: name ?? '', quantity: 1 });
 
   function undo() {
     const current = inventory.find(item.id);

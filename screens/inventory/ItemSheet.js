@@ -6,8 +6,7 @@ import Sheet from '../../components/Sheet';
 import { confirmDiscard } from '../../hooks/useLeaveGuard';
 import { inventory } from '../../stores/inventory';
 import { saveItem } from '../../stores/inventoryActions';
-import { CODE_FORMATS } from '../../utils/codes/formats';
-import { codeOf, formValuesOf, itemFormSchema } from '../../utils/inventory/itemForm';
+import { barcodeHint, formValuesOf, itemFormSchema } from '../../utils/inventory/itemForm';
 
 /** Edits `item`, which is `{}` for a new one. Mount it only while it is open. */
 export default function ItemSheet({ item, onDelete, onClose }) {
@@ -47,7 +46,7 @@ export default function ItemSheet({ item, onDelete, onClose }) {
         control={control}
         name="barcode"
         label="Barcode"
-        hint={barcode ? CODE_FORMATS[codeOf(barcode, item).format]?.label : undefined}
+        hint={barcodeHint(barcode, item)}
         autoCapitalize="none"
         autoCorrect={false}
       />

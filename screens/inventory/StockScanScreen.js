@@ -9,16 +9,20 @@ import { inventory } from '../../stores/inventory';
 import { hideToast, showToast } from '../../stores/overlays';
 import ItemCard from './ItemCard';
 import ItemSheet from './ItemSheet';
+import QrHint from './QrHint';
 
 /** The camera stays open and counts each barcode. The last item counted is shown below it. */
 export default function StockScanScreen() {
   const [lastId, setLastId] = useState(null);
   const [isEditing, setEditing] = useState(false);
+  const [qrSightings, setQrSightings] = useState(0);
   const last = inventory.useOne(lastId);
 
   // Packaging often has a QR code beside its barcode, and that is not a second product.
   const forBarcodes = (handle) => (code) => {
-    if (code.format !== 'qr') handle(code);
+    if (code.format !== 'qr') return handle(code);
+    setQrSightings((count) => count + 1);
+    return false;
   };
 
   const count = (code) => setLastId(addToInventory(code).id);
@@ -42,7 +46,7 @@ export default function StockScanScreen() {
         <ItemCard item={last} onPress={edit} />
       ) : (
         <AppText variant="value" tone="muted" centered>
-          Point at a barcode to add one to its count. QR codes are passed over.
+          Point at a barcode to add one to its count.
         </AppText>
       )}
     </View>
@@ -54,7 +58,9 @@ export default function StockScanScreen() {
         paused={isEditing}
         onCode={forBarcodes(count)}
         onRepeat={forBarcodes(offerRepeat)}
-      />
+      >
+        {qrSightings > 0 ? <QrHint key={qrSightings} /> : null}
+      </CodeCamera>
       {isEditing && last ? <ItemSheet item={last} onClose={() => setEditing(false)} /> : null}
     </Page>
   );

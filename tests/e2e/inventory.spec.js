@@ -31,3 +31,12 @@ test('an unknown barcode starts at 1, and Undo takes it away', async ({ app }) =
   await app.tap('Back');
   await expect(app.heading('No stock yet')).toBeVisible();
 });
+
+test('a QR code is not counted, and the camera says so', async ({ app }) => {
+  await app.open('/inventory');
+  await app.showCamera(await codePng('qr', 'https://example.com'));
+  await app.tap('Scan stock');
+  await expect(app.text("QR codes aren't counted")).toBeVisible();
+  await app.tap('Back');
+  await expect(app.heading('No stock yet')).toBeVisible();
+});

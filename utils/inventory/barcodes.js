@@ -22,11 +22,17 @@ export function findByBarcode(items, code) {
   );
 }
 
+/** Typed digits of a retail length, as that format and with the check digit that they should end in. */
+export function retailReadingOf(typed) {
+  const digits = typed.replace(/[\s-]/g, '');
+  const format = /^\d+$/.test(digits) && GTIN_BY_LENGTH[digits.length];
+  return format ? { format, digits, check: checkDigit(digits.slice(0, -1)) } : undefined;
+}
+
 /** What a typed barcode is: a retail code if its length and check digit say so, else Code 128. */
 export function readTypedBarcode(typed) {
-  const digits = typed.replace(/[\s-]/g, '');
-  const format = GTIN_BY_LENGTH[digits.length];
-  const isRetail =
-    format && /^\d+$/.test(digits) && digits.endsWith(checkDigit(digits.slice(0, -1)));
-  return isRetail ? { format, barcode: digits } : { format: 'code128', barcode: typed.trim() };
+  const retail = retailReadingOf(typed);
+  return retail?.digits.endsWith(retail.check)
+    ? { format: retail.format, barcode: retail.digits }
+    : { format: 'code128', barcode: typed.trim() };
 }

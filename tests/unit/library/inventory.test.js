@@ -4,7 +4,7 @@ import { inventory } from '../../../stores/inventory';
 import { changeQuantity, countScan } from '../../../stores/inventoryActions';
 import { flushCollections } from '../../../stores/savedCollections';
 import { inventoryCsv } from '../../../utils/inventory/inventoryCsv';
-import { itemFormSchema } from '../../../utils/inventory/itemForm';
+import { barcodeHint, itemFormSchema } from '../../../utils/inventory/itemForm';
 import { freshStart } from '../../support/freshStart';
 
 const count = (format, text) => countScan({ format, text });
@@ -92,3 +92,16 @@ test('any name comes back from the CSV, guarded only if it looks like a formula'
       expect(cellsOf(inventoryCsv([item({ name })]))[1][2]).toBe(expected);
     }),
   ));
+
+test('a typed retail code with a wrong check digit is pointed out', () => {
+  expect(barcodeHint('4006381333931', {})).toBe('EAN-13');
+  expect(barcodeHint('4006381333932', {})).toMatch(/^Code 128\. If it is EAN-13.* end in 1\.$/);
+  expect(barcodeHint('BOX-7', {})).toBe('Code 128');
+  expect(barcodeHint('01234565', { format: 'upce', barcode: '01234565' })).toBe('UPC-E');
+});
+
+test("a new item takes its code's name, and a known one keeps its own", () => {
+  countScan({ format: 'code128', text: 'A1', name: 'Beans' });
+  const { item: counted } = countScan({ format: 'code128', text: 'A1', name: 'Other' });
+  expect(counted).toMatchObject({ name: 'Beans', quantity: 2 });
+});
