@@ -31,7 +31,7 @@ const SECTIONS = {
     {
       title: 'Signatures',
       description: 'Draw once, then sign any PDF',
-      icon: 'pencil-outline',
+      icon: 'create-outline',
       tone: 'indigo',
       route: '/signatures',
     },
@@ -39,7 +39,7 @@ const SECTIONS = {
   App: [
     {
       title: 'Settings',
-      description: 'Theme, scanning, backup and more',
+      description: 'Theme, scanning and backup',
       icon: 'settings-outline',
       tone: 'muted',
       route: '/settings',

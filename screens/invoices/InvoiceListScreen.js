@@ -4,21 +4,15 @@ import Button from '../../components/Button';
 import ChipGroup from '../../components/ChipGroup';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
-import IconTile from '../../components/IconTile';
-import ListCard from '../../components/ListCard';
 import Page from '../../components/Page';
 import SwipeList from '../../components/SwipeList';
 import { INVOICE_STATUSES } from '../../constants/invoices';
 import { deleteDraft } from '../../stores/invoiceActions';
 import { invoices } from '../../stores/invoices';
 import { showUndoToast } from '../../stores/overlays';
-import { formatMoney } from '../../utils/invoices/amounts';
-import { formatDate } from '../../utils/calendarDates';
-import { invoiceTitle } from '../../utils/invoices/numbering';
-import { totalsOf } from '../../utils/invoices/totals';
-import StatusBadge from './StatusBadge';
+import InvoiceCard, { nameOf } from './InvoiceCard';
 
-const nameOf = (invoice) => invoice.buyer.name || invoiceTitle(invoice);
+const renderInvoice = (invoice) => <InvoiceCard invoice={invoice} />;
 
 export default function InvoiceListScreen() {
   const router = useRouter();
@@ -30,16 +24,6 @@ export default function InvoiceListScreen() {
   );
   const create = { title: 'New invoice', icon: 'add', onPress: () => router.push('/invoice') };
 
-  const renderInvoice = (invoice) => (
-    <ListCard
-      leading={<IconTile {...INVOICE_STATUSES[invoice.status]} />}
-      title={nameOf(invoice)}
-      badges={<StatusBadge invoice={invoice} withNumber />}
-      caption={`${formatMoney(totalsOf(invoice).total, invoice.currency)} · Due ${formatDate(invoice.dueDate)}`}
-      onPress={() => router.push({ pathname: '/invoice', params: { id: invoice.id } })}
-    />
-  );
-
   return (
     <Page
       title="Invoices"
@@ -47,6 +31,7 @@ export default function InvoiceListScreen() {
       actions={
         <IconButton
           icon="business-outline"
+          tone="accent"
           label="Seller profile"
           onPress={() => router.push('/seller')}
         />

@@ -31,10 +31,13 @@ export default function IssuedInvoice({ invoice }) {
           <AppText variant="heading" style={styles.total}>
             {formatMoney(totalsOf(invoice).total, invoice.currency)}
           </AppText>
-          <StatusBadge invoice={invoice} />
+          <Inline gap={SPACE.xs}>
+            <StatusBadge invoice={invoice} />
+          </Inline>
         </Inline>
+        {invoice.buyer.name ? <AppText variant="value">{invoice.buyer.name}</AppText> : null}
         <AppText variant="value" tone="muted">
-          {[invoice.buyer.name, `Due ${formatDate(invoice.dueDate)}`].filter(Boolean).join(' · ')}
+          Due {formatDate(invoice.dueDate)}
         </AppText>
       </View>
       {invoice.status === 'issued' ? (

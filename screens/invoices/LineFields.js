@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
@@ -6,7 +7,7 @@ import { SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
 import AmountField from './AmountField';
 
-export default function LineFields({ form, index, onRemove }) {
+function LineFields({ form, index, onRemove }) {
   const { colors } = useTheme();
   const line = `Line ${index + 1}`;
   const removal = (
@@ -15,7 +16,7 @@ export default function LineFields({ form, index, onRemove }) {
       size={20}
       tone="muted"
       label={`Remove line ${index + 1}`}
-      onPress={onRemove}
+      onPress={() => onRemove(index)}
     />
   );
   return (
@@ -46,6 +47,8 @@ export default function LineFields({ form, index, onRemove }) {
     </View>
   );
 }
+
+export default memo(LineFields);
 
 const styles = StyleSheet.create({
   line: { gap: SPACE.md },

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,11 +12,14 @@ export default function LinesCard({ form }) {
   const { control, getValues } = form;
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
 
-  function removeLine(index) {
-    const line = getValues(`lines.${index}`);
-    remove(index);
-    showUndoToast('Line removed', () => insert(index, line, { shouldFocus: false }), line.desc);
-  }
+  const removeLine = useCallback(
+    (index) => {
+      const line = getValues(`lines.${index}`);
+      remove(index);
+      showUndoToast('Line removed', () => insert(index, line, { shouldFocus: false }), line.desc);
+    },
+    [getValues, insert, remove],
+  );
 
   return (
     <Card title="Items" icon="list-outline">
@@ -24,7 +28,7 @@ export default function LinesCard({ form }) {
           key={field.id}
           form={form}
           index={index}
-          onRemove={fields.length > 1 ? () => removeLine(index) : null}
+          onRemove={fields.length > 1 ? removeLine : null}
         />
       ))}
       {fields.length < MAX_INVOICE_LINES ? (

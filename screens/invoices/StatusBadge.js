@@ -2,14 +2,18 @@ import Badge from '../../components/Badge';
 import { INVOICE_STATUSES } from '../../constants/invoices';
 import { today } from '../../utils/calendarDates';
 
-export default function StatusBadge({ invoice, withNumber }) {
-  const { label, tone } = INVOICE_STATUSES[invoice.status];
-  const isOverdue = invoice.status === 'issued' && invoice.dueDate < today();
-  return (
-    <>
-      {withNumber && invoice.number ? <Badge label={invoice.number} tone="muted" /> : null}
-      <Badge label={label} tone={tone} />
-      {isOverdue ? <Badge label="Overdue" tone="danger" /> : null}
-    </>
-  );
+const OVERDUE = { label: 'Overdue', tone: 'danger' };
+
+const marksOf = ({ status, dueDate }) =>
+  status === 'issued' && dueDate < today()
+    ? [INVOICE_STATUSES.issued, OVERDUE]
+    : [INVOICE_STATUSES[status]];
+
+export const statusWords = (invoice) =>
+  marksOf(invoice)
+    .map(({ label }) => label)
+    .join(', ');
+
+export default function StatusBadge({ invoice }) {
+  return marksOf(invoice).map(({ label, tone }) => <Badge key={label} label={label} tone={tone} />);
 }

@@ -16,6 +16,9 @@ import { today } from '../../utils/calendarDates';
 import { blankForm, formOf, invoiceFormSchema } from '../../utils/invoices/invoiceForm';
 import { formatInvoiceNumber, issueWarning } from '../../utils/invoices/numbering';
 
+const firstMessageIn = (errors) =>
+  errors.message ?? firstMessageIn(Object.values(errors).find(Boolean));
+
 /** The editor's form, and what its buttons do. `whenValid(act)` runs `act` on the fields as read. */
 export function useInvoiceForm(id, draft) {
   const goBack = useGoBack();
@@ -27,8 +30,13 @@ export function useInvoiceForm(id, draft) {
   const allowLeaving = useLeaveGuard(form.formState.isDirty);
 
   const whenValid = (act) =>
-    form.handleSubmit(act, () =>
-      showToast({ title: 'Check the fields marked in red', tone: 'danger', icon: 'alert' }),
+    form.handleSubmit(act, (errors) =>
+      showToast({
+        title: 'Check the fields marked in red',
+        detail: firstMessageIn(errors),
+        tone: 'danger',
+        atTop: true,
+      }),
     );
 
   function leave() {

@@ -63,7 +63,7 @@ export default function SettingsScreen() {
           description="Web links only, and never one that looks misleading"
           {...bind('autoOpenUrls')}
         />
-        <Row title="Clear history" destructive onPress={askToClearHistory} />
+        <Row title="Clear history" destructive trailing={false} onPress={askToClearHistory} />
       </Section>
       <Section title="Invoices">
         <Row
