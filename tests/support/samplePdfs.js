@@ -144,7 +144,8 @@ export const bookmarkedPdf = (label) =>
 export function addDigitalSignature({ context, catalog }, [page]) {
   const V = context.register(context.obj({ Type: 'Sig', ByteRange: [0, 10, 20, 10] }));
   const field = { Subtype: 'Widget', FT: 'Sig', T: PDFString.of('seal'), Rect: [0, 0, 9, 9], V };
-  const ref = context.register(context.obj(field));
+  const look = context.register(context.stream('', { Subtype: 'Form', BBox: field.Rect }));
+  const ref = context.register(context.obj({ ...field, AP: { N: look } }));
   page.node.addAnnot(ref);
   catalog.set(name('AcroForm'), context.obj({ Fields: [ref], SigFlags: 3 }));
   catalog.set(name('Perms'), context.obj({ DocMDP: V }));

@@ -35,11 +35,16 @@ const ordered = ([x0, y0, x1, y1]) => [
   Math.max(y0, y1),
 ];
 
+const shared = (one, other) =>
+  ordered(one).map((edge, i) => (i < 2 ? Math.max : Math.min)(edge, ordered(other)[i]));
+
+/** Whether two PDF rectangles, each given by opposite corners, have any area in common. */
+export const overlaps = (one, other) => hasArea(shared(one, other));
+
 /** What viewers show of a page: its crop box within its media box, as [left, bottom, right, top]. */
 export function visibleBox(mediaBox, cropBox) {
   const media = hasArea(ordered(mediaBox)) ? ordered(mediaBox) : LETTER;
-  const both = ordered(cropBox).map((edge, i) => (i < 2 ? Math.max : Math.min)(edge, media[i]));
-  return hasArea(both) ? both : media;
+  return overlaps(cropBox, media) ? shared(cropBox, media) : media;
 }
 
 /** From a scene to PDF space, so that it is viewed upright and fitted into a region of the page. */

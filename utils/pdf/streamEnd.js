@@ -1,8 +1,7 @@
-const codesOf = (text) => [...text].map((character) => character.charCodeAt(0));
+import { SPACES, codesOf } from './syntax';
 
 const [STREAM, END] = ['stream', 'end'].map(codesOf);
 const [CR, LF, DICTIONARY_END] = codesOf('\r\n>');
-const SPACES = new Set(codesOf('\0\t\n\f\r '));
 
 const isAt = (bytes, at, codes) => codes.every((code, index) => bytes[at + index] === code);
 

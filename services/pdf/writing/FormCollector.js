@@ -1,6 +1,10 @@
 import { PDFBool, PDFDict, PDFHexString, PDFRef, PDFString } from 'pdf-lib';
 import { dictAt, freeName, name, textAt, valueAt } from './objects';
 
+export const READ_ONLY = 1;
+
+export const flagsOf = (field) => valueAt(field, 'Ff')?.asNumber?.() ?? 0;
+
 /** A widget and the fields above it, each `{ ref, dict }`, ending at the root. */
 export function fieldChain(context, widgetRef) {
   const chain = [];

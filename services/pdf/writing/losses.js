@@ -1,4 +1,5 @@
 import { PDFBool } from 'pdf-lib';
+import { READ_ONLY, flagsOf } from './FormCollector';
 import { dictAt, name, valueAt } from './objects';
 
 // What a new file cannot keep, by the keys of `LOSSES` in constants/pdf.js.
@@ -9,7 +10,11 @@ import { dictAt, name, valueAt } from './objects';
  */
 export function removeUnkeepable(catalog, fields) {
   const signed = fields.filter((field) => dictAt(field, 'V')?.has(name('ByteRange')));
-  signed.forEach((field) => field.delete(name('V')));
+  for (const field of signed) {
+    field.delete(name('V'));
+    // It keeps its look, and does not offer to be signed.
+    field.set(name('Ff'), catalog.context.obj(flagsOf(field) | READ_ONLY));
+  }
   const form = dictAt(catalog, 'AcroForm');
   form?.delete(name('SigFlags'));
   ['Perms', 'DSS'].forEach((key) => catalog.delete(name(key)));

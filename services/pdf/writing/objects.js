@@ -26,6 +26,9 @@ export const dictsAt = (dict, key) =>
     .map((item) => dictOf(dict.context.lookup(item)))
     .filter(Boolean);
 
+export const numbersAt = (dict, key) =>
+  listAt(dict, key).map((item) => dict.context.lookup(item)?.asNumber?.());
+
 export const textAt = (dict, key) => valueAt(dict, key)?.decodeText?.();
 
 /** Every node of a tree linked by /Kids, in order, as `{ ref, dict, parent }`. Loops are cut. */

@@ -1,11 +1,11 @@
 import { PDFRawStream } from 'pdf-lib';
+import { codesOf } from '../../../utils/pdf/syntax';
 import { checkpoint } from '../../../utils/tasks';
 
 /** pdf-lib lets the screen draw after this many objects. */
 export const OBJECTS_PER_TICK = 500;
 
-const latin1 = (text) => Uint8Array.from(text, (character) => character.charCodeAt(0));
-const [OPENING, CLOSING] = [latin1('\nstream\n'), latin1('\nendstream')];
+const [OPENING, CLOSING] = ['\nstream\n', '\nendstream'].map(codesOf);
 
 /** pdf-lib writes a stream byte by byte, which without a JIT takes seconds for a few photos. */
 class BulkStream extends PDFRawStream {

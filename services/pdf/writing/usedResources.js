@@ -1,11 +1,11 @@
 import { PDFArray, PDFRawStream, decodePDFRawStream } from 'pdf-lib';
-import { namesIn } from '../../../utils/pdf/namesIn';
+import { namesIn } from '../../../utils/pdf/contentStream';
 import { dictAt, dictOf, name, valueAt } from './objects';
 
 const KINDS = ['XObject', 'Pattern', 'Shading', 'ExtGState', 'Font', 'Properties'].map(name);
 
 /** The streams that draw with an object's resources: a page's, a Type 3 font's, or its own. */
-function drawingsOf(object) {
+export function drawingsOf(object) {
   if (object instanceof PDFRawStream) return [object];
   const contents = valueAt(object, 'Contents');
   const streams = contents instanceof PDFArray ? contents.asArray() : [contents];
