@@ -20,8 +20,11 @@ export const SHORT_NAME = { head: 16, tail: 18 };
 /** Pages become pictures at this resolution, for export and for recognition. */
 export const PAGE_PICTURE = { dotsPerInch: 200, maxSide: 4096, jpegQuality: 90 };
 
-/** Images to PDF keeps this many pixels of a picture's long side: 300 dpi on A4. */
-export const MAX_PAGE_IMAGE_SIDE = 3508;
+/** Images to PDF keeps this many pixels of a picture's long side: about 250 dpi on A4. */
+export const MAX_PAGE_IMAGE_SIDE = 3000;
+
+/** Longer text is offered as a file: a field of 2,000 pages freezes the app. About 80 pages. */
+export const MAX_EDITABLE_CHARACTERS = 200_000;
 
 export const PREVIEW_LONG_SIDE = 1400;
 

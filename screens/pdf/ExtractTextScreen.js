@@ -8,8 +8,9 @@ import Segmented from '../../components/Segmented';
 import { SPACE } from '../../constants/layout';
 import { useOpenTextResult } from '../../hooks/useOpenTextResult';
 import { useTask } from '../../hooks/useTask';
-import { readPages } from '../../services/pdf/readPages';
+import { extractText } from '../../services/pdf/readPages';
 import { pagesIn, parseRanges } from '../../utils/pdf/parseRanges';
+import LongTextNotice from './parts/LongTextNotice';
 import OnePdfTool from './parts/OnePdfTool';
 import PageBrowser from './parts/PageBrowser';
 import Pager from './parts/Pager';
@@ -32,6 +33,7 @@ function ExtractForm({ title, source, onRemove }) {
   const [typed, setTyped] = useState('');
   const [page, setPage] = useState(1);
   const [region, setRegion] = useState();
+  const [longText, setLongText] = useState();
   const isDrawing = scope === 'region';
   const preview = usePagePreview(isDrawing ? source.location : undefined, page);
   const { ranges: typedRanges, error } = parseRanges(typed, source.pageCount);
@@ -40,12 +42,14 @@ function ExtractForm({ title, source, onRemove }) {
     pages: typedRanges,
     region: region && [{ first: page, last: page }],
   }[scope];
+  const request = JSON.stringify(ranges);
 
   async function extract() {
     const within = isDrawing ? region : undefined;
-    const read = (task) => readPages(source.location, pagesIn(ranges), within, task);
-    const pages = await run('Reading', read);
+    const read = (task) => extractText(source, pagesIn(ranges), within, task);
+    const { pages, file } = (await run('Reading', read)) ?? {};
     if (pages) openTextResult({ pages, sourceDocId: source.docId });
+    if (file) setLongText({ file, request });
   }
 
   const scopes = <Segmented options={SCOPES} value={scope} onChange={setScope} />;
@@ -72,6 +76,7 @@ function ExtractForm({ title, source, onRemove }) {
   return (
     <Page title={title} footer={footer}>
       {scopes}
+      {longText && longText.request === request ? <LongTextNotice file={longText.file} /> : null}
       <SourceCard source={source} onRemove={onRemove} />
       {scope === 'pages' ? (
         <Card>

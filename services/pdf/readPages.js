@@ -1,3 +1,7 @@
+import { MAX_EDITABLE_CHARACTERS } from '../../constants/pdf';
+import { safeFileName } from '../../utils/export/fileNames';
+import { draftOf } from '../../utils/text/draft';
+import { tempFile } from '../files/media';
 import { mapPages, pagePicture } from './pagePictures';
 
 /**
@@ -16,4 +20,12 @@ export function readPages(location, pages, region, task) {
     return { pageNumber, imageUri, width, height, blocks };
   }
   return mapPages(location, pages, read, task);
+}
+
+/** Gives `{ pages }` for Text Result, or `{ file }` when their text is too long to edit. */
+export async function extractText({ name, location }, pageNumbers, region, task) {
+  const pages = await readPages(location, pageNumbers, region, task);
+  const { text } = draftOf(pages);
+  if (text.length <= MAX_EDITABLE_CHARACTERS) return { pages };
+  return { file: await tempFile(safeFileName(name, 'txt'), text) };
 }

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { PDFHexString, PDFString } from 'pdf-lib';
 import sharp from 'sharp';
-import { readBytes } from '../../../services/files/files';
+import { readBytes, readText } from '../../../services/files/files';
 import { pdfToImages } from '../../../services/pdf/pagePictures';
 import { withPdf } from '../../../services/pdf/pdfEngine';
-import { readPages } from '../../../services/pdf/readPages';
+import { extractText, readPages } from '../../../services/pdf/readPages';
 import { loadSkia } from '../../../services/pixels/skia';
 import { hex4, toUnicodeMap } from '../../../utils/pdf/toUnicodeMap';
 import { plainText } from '../../../utils/text/plainText';
@@ -108,6 +108,20 @@ describe('text', () => {
   test('a region can take part of a line', async () => {
     const path = await onDisk(samples.labelledPdf('Invoice', 1));
     expect(await textOf(path, 1, { x: 0.37, y: 0.1, width: 0.5, height: 0.2 })).toBe('page 1');
+  });
+
+  test('text too long to edit becomes a file that holds all of it', async () => {
+    const lines = Array(500).fill('word '.repeat(50).trim()).join('\n');
+    const source = samples.labelledPdf('Long', 2, (_doc, pages) =>
+      pages.forEach((page) => page.drawText(lines, { x: 5, y: 460, size: 0.8, lineHeight: 0.9 })),
+    );
+    const book = { name: 'Book', location: await onDisk(source) };
+    expect((await extractText(book, [1])).pages).toHaveLength(1);
+    const { file } = await extractText(book, [1, 2]);
+    expect(file.name).toBe('Book.txt');
+    expect(await readText(file.location)).toBe(
+      `Long page 1\n\n${lines}\n\nLong page 2\n\n${lines}`.replaceAll('\n\nword', '\nword'),
+    );
   });
 
   test('only a page without a text layer is recognised, whole or in a region', async () => {
