@@ -46,7 +46,7 @@ export default function GridFields({ form: { control, values, change }, codeCoun
         label="Labels a page"
         hint={
           grid
-            ? `${grid.columns} across and ${grid.rows} down, each ${sidesText(grid, unit)}.`
+            ? `${grid.columns} across and ${grid.rows} down, each ${sidesText(grid, unit)}, as on ${grid.stock}.`
             : 'The grid is centred on the page.'
         }
         options={gridOptions(paper)}

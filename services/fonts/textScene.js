@@ -16,20 +16,18 @@ function glyphNodes(d, color, outline) {
 }
 
 /**
- * Text as glyph paths, in a scene as wide as its longest line and `lineHeight × size` high a line,
- * with capitals centred in each line. `size`, `maxWidth` and `outline` ({ color, width }) are in
- * scene units; `letterSpacing` and `lineHeight` are multiples of `size`.
+ * Sets text in a box as wide as its longest line and `lineHeight × size` high a line, with capitals
+ * centred in each line. Gives `{ width, height, runs }`, each `{ run, x, y, size }` with its
+ * baseline starting at (x, y). `letterSpacing` and `lineHeight` are multiples of `size`.
  */
-export async function textScene({
+export async function layOutText({
   text,
   font,
   bold = false,
   size,
-  color = '#000000',
   align = 'left',
   letterSpacing = 0,
   lineHeight = 1.2,
-  outline,
   maxWidth = Infinity,
 }) {
   const lines = await shapeLines(text, { font, bold, letterSpacing, maxWidth: maxWidth / size });
@@ -37,21 +35,27 @@ export async function textScene({
   const firstBaseline = (lineHeight + capHeight / unitsPerEm) / 2;
   // Blank text keeps a sliver of width, so that it can still be fitted into a box.
   const width = Math.max(0.1, ...lines.map((line) => line.width));
-
-  let d = '';
-  const pictures = [];
-  for (const [index, line] of lines.entries()) {
+  const runs = lines.flatMap((line, index) => {
     const indent = (width - line.width) * ALIGN_SHARES[align];
     const y = (firstBaseline + index * lineHeight) * size;
-    for (const run of line.runs) {
-      const place = { x: (indent + run.x) * size, y, size };
-      if (run.face) d += runPath(run, place);
-      else pictures.push(await systemTextNode(run, { ...place, color, bold }));
-    }
+    return line.runs.map((run) => ({ run, x: (indent + run.x) * size, y, size }));
+  });
+  return { width: width * size, height: lines.length * lineHeight * size, runs };
+}
+
+/** Runs from `layOutText` as glyph paths. `outline` is `{ color, width }`, in scene units. */
+export async function runNodes(runs, { color = '#000000', bold = false, outline } = {}) {
+  let d = '';
+  const pictures = [];
+  for (const { run, ...place } of runs) {
+    if (run.face) d += runPath(run, place);
+    else pictures.push(await systemTextNode(run, { ...place, color, bold }));
   }
-  return {
-    width: width * size,
-    height: lines.length * lineHeight * size,
-    nodes: [...glyphNodes(d, color, outline), ...pictures],
-  };
+  return [...glyphNodes(d, color, outline), ...pictures];
+}
+
+/** Text as a scene. `style` holds the options of both `layOutText` and `runNodes`. */
+export async function textScene(style) {
+  const { runs, ...size } = await layOutText(style);
+  return { ...size, nodes: await runNodes(runs, style) };
 }

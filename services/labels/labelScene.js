@@ -4,12 +4,8 @@ import { hasCaption } from '../../utils/codes/caption';
 import { withoutScheme } from '../../utils/export/fileNames';
 import { labelLayout } from '../../utils/labels/labelLayout';
 import { describePayload } from '../../utils/payloads/contentTypes';
-import { translation } from '../../utils/scene/matrix';
-import { fitScene, groupNode, pathNode, rectPath } from '../../utils/scene/nodes';
-import { textScene } from '../fonts/textScene';
-
-/** Text is shaped this much larger and scaled down, since glyph paths are rounded. */
-const TEXT_SCALE = 10;
+import { fitScene, pathNode, rectPath } from '../../utils/scene/nodes';
+import { layOutText, runNodes } from '../fonts/textScene';
 
 const OUTLINE = { color: '#B0B0B0', width: 0.2 };
 
@@ -26,10 +22,9 @@ export function captionOf({ name, format, payload, style }, kind) {
 
 /** The text in at most `maxLines` lines, cut short with an ellipsis if it needs more. */
 async function fittedText(text, { box, size, align, maxLines }) {
-  const type = { font: DEFAULT_FONT, size: size * TEXT_SCALE, lineHeight: CAPTION_LINE_HEIGHT };
-  const shape = (shown) =>
-    textScene({ ...type, text: shown, align, maxWidth: box.width * TEXT_SCALE });
-  const fits = ({ height }) => Math.round(height / type.size / type.lineHeight) <= maxLines;
+  const type = { font: DEFAULT_FONT, size, lineHeight: CAPTION_LINE_HEIGHT };
+  const shape = (shown) => layOutText({ ...type, text: shown, align, maxWidth: box.width });
+  const fits = ({ height }) => Math.round(height / size / CAPTION_LINE_HEIGHT) <= maxLines;
 
   const whole = await shape(text);
   if (fits(whole)) return whole;
@@ -44,24 +39,35 @@ async function fittedText(text, { box, size, align, maxLines }) {
   return cut(fitting);
 }
 
-async function captionNode(text, caption) {
+async function captionRuns(text, caption) {
   const { box, align } = caption;
-  const scene = await fittedText(text, caption);
-  const size = { width: scene.width / TEXT_SCALE, height: scene.height / TEXT_SCALE };
-  const matrix =
+  const { width, height, runs } = await fittedText(text, caption);
+  const [left, top] =
     align === 'left'
-      ? translation(box.x, box.y + (box.height - size.height) / 2)
-      : translation(box.x + (box.width - size.width) / 2, box.y);
-  return groupNode([fitScene(scene, size)], { matrix });
+      ? [box.x, box.y + (box.height - height) / 2]
+      : [box.x + (box.width - width) / 2, box.y];
+  return runs.map((placed) => ({ ...placed, x: left + placed.x, y: top + placed.y }));
 }
 
-/** One label, in millimetres. `entry` is `{ item, scene }`: a CodeItem and its code's scene. */
-export async function labelScene({ item, scene }, { grid, caption: kind, hasOutlines }) {
+/**
+ * One label, in millimetres: its `artwork` scene, and the `runs` of its caption that a font can
+ * draw. `entry` is `{ item, scene }`: a CodeItem and its code's scene.
+ */
+export async function labelParts({ item, scene }, { grid, caption: kind, hasOutlines }) {
   const { width, height } = grid;
   const text = captionOf(item, kind);
   const { codeBox, caption } = labelLayout(grid, scene, text !== undefined);
-  const nodes = [fitScene(scene, codeBox)];
-  if (caption) nodes.push(await captionNode(text, caption));
+  const runs = caption ? await captionRuns(text, caption) : [];
+  const nodes = [
+    fitScene(scene, codeBox),
+    ...(await runNodes(runs.filter(({ run }) => !run.face))),
+  ];
   if (hasOutlines) nodes.push(pathNode(rectPath(0, 0, width, height), { stroke: OUTLINE }));
-  return { width, height, nodes };
+  return { artwork: { width, height, nodes }, runs: runs.filter(({ run }) => run.face) };
+}
+
+/** The whole label as one scene. */
+export async function labelScene(entry, sheet) {
+  const { artwork, runs } = await labelParts(entry, sheet);
+  return { ...artwork, nodes: [...artwork.nodes, ...(await runNodes(runs))] };
 }

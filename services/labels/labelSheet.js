@@ -1,19 +1,22 @@
 import { PAPERS, POINTS_PER_MM } from '../../constants/export';
 import { AppError } from '../../utils/AppError';
 import { codeScene } from '../../utils/codes/codeScene';
+import { recentResults } from '../../utils/codes/recentResults';
+import { BLACK } from '../../utils/colors/colors';
 import { smallestPrintMm } from '../../utils/export/moduleAdvice';
 import { pdfPlacement } from '../../utils/export/pageLayout';
 import { labelsOnPage, labelsPerPage, pageCountOf, slotBox } from '../../utils/labels/labelGrid';
 import { labelLayout } from '../../utils/labels/labelLayout';
-import { compose, scaling } from '../../utils/scene/matrix';
-import { backgroundNode, fitScene, pathNode, rectPath } from '../../utils/scene/nodes';
+import { compose, scaling, transformPoint } from '../../utils/scene/matrix';
+import { backgroundNode, findCodes, fitScene, pathNode, rectPath } from '../../utils/scene/nodes';
 import { checkpoint } from '../../utils/tasks';
 import { drawSceneOnPage, newPdf } from '../export/sceneToPdf';
 import { checkScene } from '../scanCheck/scanCheck';
-import { captionOf, contentLine, labelScene } from './labelScene';
+import { captionOf, contentLine, labelParts, labelScene } from './labelScene';
 
 const SLOT_EDGE = { color: '#D1D1D6', width: 0.6 };
 const MAX_NAMED_PROBLEMS = 3;
+const REMEMBERED_LOOKS = 500;
 
 const titleOf = ({ name, payload }) => `“${(name || contentLine(payload)).slice(0, 40)}”`;
 
@@ -32,26 +35,24 @@ export async function drawLabelCodes(items, task) {
   return { entries, leftOut };
 }
 
-/** Calls `place(label, box)` for a page's labels. `labels` keeps the scenes between pages. */
-async function placeLabels(entries, sheet, page, labels, place) {
-  for (const { codeIndex, box } of labelsOnPage(sheet, entries.length, page)) {
-    labels[codeIndex] ??= await labelScene(entries[codeIndex], sheet);
-    await place(labels[codeIndex], box);
-  }
-}
-
 /** The first page, with the edge of every label drawn in. */
 export async function firstPageScene(entries, sheet) {
   const { width, height } = PAPERS[sheet.paper];
   const slots = Array.from({ length: labelsPerPage(sheet.grid) }, (_, at) => slotBox(sheet, at));
   const edges = slots.map((box) => rectPath(box.x, box.y, box.width, box.height)).join('');
   const nodes = [backgroundNode(width, height, '#FFFFFF'), pathNode(edges, { stroke: SLOT_EDGE })];
-  await placeLabels(entries, sheet, 0, [], (label, box) => nodes.push(fitScene(label, box)));
+  const labels = [];
+  for (const { codeIndex, box } of labelsOnPage(sheet, entries.length, 0)) {
+    labels[codeIndex] ??= await labelScene(entries[codeIndex], sheet);
+    nodes.push(fitScene(labels[codeIndex], box));
+  }
   return { width, height, nodes };
 }
 
-/** Every page as a PDF. Each different label is stored once, however often it is printed. */
+/** Every page as a PDF. Each code is stored once, and so is each letter of the captions. */
 export async function labelsToPdf(entries, sheet, task) {
+  const { drawRun } = await import('../pdf/embedFont');
+  const { savePdf } = await import('../pdf/writing/savePdf');
   const doc = await newPdf();
   // Scaled to fit, a print would miss its labels.
   doc.catalog.getOrCreateViewerPreferences().setPrintScaling('None');
@@ -61,17 +62,31 @@ export async function labelsToPdf(entries, sheet, task) {
   for (let index = 0; index < pageCount; index += 1) {
     const page = doc.addPage([width * POINTS_PER_MM, height * POINTS_PER_MM]);
     await checkpoint(task, index / pageCount, `Page ${index + 1} of ${pageCount}`);
-    await placeLabels(entries, sheet, index, labels, async (label, box) => {
+    for (const { codeIndex, box } of labelsOnPage(sheet, entries.length, index)) {
       await checkpoint(task);
-      const matrix = compose(scaling(POINTS_PER_MM), pdfPlacement(label, box, height));
-      await drawSceneOnPage(doc, page, label, matrix);
-    });
+      labels[codeIndex] ??= await labelParts(entries[codeIndex], sheet);
+      const { artwork, runs } = labels[codeIndex];
+      const matrix = compose(scaling(POINTS_PER_MM), pdfPlacement(artwork, box, height));
+      await drawSceneOnPage(doc, page, artwork, matrix);
+      for (const { run, size, ...start } of runs) {
+        const [x, y] = transformPoint(matrix, [start.x, start.y]);
+        drawRun(page, run, { x, y, size: size * POINTS_PER_MM, color: BLACK });
+      }
+    }
   }
-  return doc.save({ useObjectStreams: false });
+  return savePdf(doc, task);
 }
 
-// How a code scans does not depend on the sheet, so each is decoded once.
-const scanProblems = new WeakMap();
+const recallCheck = recentResults(REMEMBERED_LOOKS);
+
+/** Codes of one format, style and size scan alike, on any sheet, so one stands for them all. */
+async function scanProblemsOf(scene) {
+  const [{ format, style, width, height }] = findCodes(scene);
+  const look = JSON.stringify([format, style, width, height]);
+  const known = recallCheck(look, () => ({}));
+  known.problems ??= (await checkScene(scene)).problems;
+  return known.problems;
+}
 
 async function problemOf({ item, scene }, { grid, caption }) {
   const isCaptioned = captionOf(item, caption) !== undefined;
@@ -81,8 +96,7 @@ async function problemOf({ item, scene }, { grid, caption }) {
     const remedy = isCaptioned ? ', or no caption' : '';
     return `Too fine to scan at this size. Choose larger labels${remedy}.`;
   }
-  if (!scanProblems.has(scene)) scanProblems.set(scene, (await checkScene(scene)).problems);
-  return scanProblems.get(scene)[0];
+  return (await scanProblemsOf(scene))[0];
 }
 
 /** The scan check of a sheet: `{ problems }`, naming the first few codes that may not scan. */

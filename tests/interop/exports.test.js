@@ -6,9 +6,10 @@ import { checkExport } from '../../services/export/checkExport';
 import { renderExport } from '../../services/export/renderExport';
 import { uriOf } from '../../services/files/files';
 import { tempFile } from '../../services/files/media';
-import { drawLabelCodes, labelsToPdf } from '../../services/labels/labelSheet';
+import { drawLabelCodes, firstPageScene, labelsToPdf } from '../../services/labels/labelSheet';
 import { slotBox } from '../../utils/labels/labelGrid';
 import { MATRIX_CODES, SIZES, STILL_FORMATS, subjectOf } from '../support/exportMatrix';
+import { toSvg } from '../../utils/scene/toSvg';
 import { expectSamePicture, pixelAt, pixelsOnWhite } from '../support/pictures';
 import { mixedScene, stillSubject } from '../support/sampleScenes';
 
@@ -120,4 +121,19 @@ test('each label cut from a printed sheet holds its own code', async () => {
   expect(await labelAt(1, 13)).toBe(items[1].payload);
   expect(await labelAt(2, 2)).toBe(items[1].payload);
   expect(await labelAt(2, 3)).toBe('');
+});
+
+test('a printed sheet has its captions as text, where the preview shows them', async () => {
+  const items = ['Café Łódź', 'Чай', 'قهوة'].map((name) => ({ format: 'qr', payload: '1', name }));
+  const sheet = { paper: 'letter', grid: LABEL_GRIDS.letter[3], copies: 1, skip: 0 };
+  const given = [(await drawLabelCodes(items)).entries, { ...sheet, caption: 'name' }];
+  const pdf = await labelsToPdf(...given);
+  expect(run('pdftotext', ['-', '-'], pdf).toString()).toMatch(/Café Łódź[^]*Чай/);
+
+  const { nodes, ...page } = await firstPageScene(...given);
+  const preview = librsvg(toSvg({ ...page, nodes: nodes.filter(({ stroke }) => !stroke) }), 1700);
+  expectSamePicture(
+    await pixelsOnWhite(poppler(pdf, '-r', '200'), 850),
+    await pixelsOnWhite(preview, 850),
+  );
 });

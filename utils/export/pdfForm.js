@@ -10,6 +10,9 @@ import { alphaShading, colorShading } from './pdfShading';
 /** Without a JIT, pdf-lib's usual compression takes most of an export's time and saves little. */
 const QUICK = { level: 1, memLevel: 6 };
 
+/** Shorter content is stored as it is: compressing it takes longer than writing it. */
+const LEAST_COMPRESSED = 8192;
+
 const CAPS = { butt: 0, round: 1, square: 2 };
 const JOINS = { miter: 0, round: 1, bevel: 2 };
 
@@ -39,9 +42,12 @@ function form(outer, write, entries) {
   const { count, ...Resources } = at.resources;
   const [xs, ys] = [0, 1].map((axis) => at.corners.map((corner) => corner[axis]));
   const BBox = [Math.min(...xs), Math.min(...ys), Math.max(...xs), Math.max(...ys)];
-  const dictionary = { Type: 'XObject', Subtype: 'Form', Filter: 'FlateDecode', BBox, Resources };
+  const dictionary = { Type: 'XObject', Subtype: 'Form', BBox, Resources, ...entries };
+  const bytes = new TextEncoder().encode(content);
   return at.context.register(
-    at.context.stream(deflate(content, QUICK), { ...dictionary, ...entries }),
+    bytes.length < LEAST_COMPRESSED
+      ? at.context.stream(bytes, dictionary)
+      : at.context.stream(deflate(bytes, QUICK), { ...dictionary, Filter: 'FlateDecode' }),
   );
 }
 

@@ -6,8 +6,10 @@ import { captionOf, labelScene } from '../../../services/labels/labelScene';
 import { checkLabels, drawLabelCodes, labelsToPdf } from '../../../services/labels/labelSheet';
 import { readPixels, withImage } from '../../../services/pixels/pixels';
 import { rasterizeScene } from '../../../services/pixels/sceneRaster';
+import { loadSkia } from '../../../services/pixels/skia';
 import { gridChanges, initialLabelValues, labelSchema } from '../../../utils/labels/labelForm';
 import { labelsOnPage, pageCountOf, slotBox } from '../../../utils/labels/labelGrid';
+import { labelLayout } from '../../../utils/labels/labelLayout';
 
 const SHEET = { paper: 'a4', grid: LABEL_GRIDS.a4[0], copies: 1, skip: 0, caption: 'name' };
 const MENU = { format: 'qr', payload: 'https://example.com/menu', name: 'Menu' };
@@ -25,12 +27,30 @@ function readForm(changes, codeCount = 1) {
   return data ?? Object.fromEntries(error.issues.map(({ path, message }) => [path[0], message]));
 }
 
-test('common sheets start where their makers put the first label', () => {
-  expect(slotBox(SHEET, 0)).toMatchObject({ x: expect.closeTo(7.21), y: expect.closeTo(15.15) });
-  expect(slotBox({ paper: 'letter', grid: LABEL_GRIDS.letter[0] }, 0)).toMatchObject({
-    x: expect.closeTo(0.1875 * 25.4),
-    y: expect.closeTo(0.5 * 25.4),
-  });
+// The first label's corner and the pitch, in mm, from the gLabels template database. It has no
+// Avery 22806, whose figures are the 5/8 in margins that several other label printers use.
+const PUBLISHED = [
+  ['Avery L7160', 'a4', 0, [7.48, 15.49], [66.04, 38.1]],
+  ['Avery L7165', 'a4', 1, [4.67, 13.04], [101.64, 67.73]],
+  ['Avery L7163', 'a4', 2, [3.35, 15.17], [103.01, 38.1]],
+  ['Zweckform 3474', 'a4', 3, [0, 0], [70, 37]],
+  ['Avery L7651', 'a4', 4, [4.7, 10.9], [40.6, 21.2]],
+  ['Avery 5160', 'letter', 0, [3.97, 12.7], [70.64, 25.4]],
+  ['Avery 5164', 'letter', 1, [3.97, 12.7], [106.36, 84.67]],
+  ['Avery 5163', 'letter', 2, [4.13, 12.7], [106.36, 50.8]],
+  ['Avery 22806', 'letter', 3, [15.875, 15.875], [66.675, 65.616]],
+  ['Avery 5167', 'letter', 4, [7.14, 12.7], [52.39, 12.7]],
+];
+
+test.each(PUBLISHED)('%s: no label is off by its blank edge', (name, paper, choice, at, pitch) => {
+  const grid = LABEL_GRIDS[paper][choice];
+  const blank = labelLayout(grid, { width: 1, height: 1 }, false).codeBox.x;
+  expect(grid.stock).toBe(name);
+  for (let slot = 0; slot < grid.columns * grid.rows; slot += 1) {
+    const { x, y } = slotBox({ paper, grid }, slot);
+    expect(Math.abs(x - at[0] - (slot % grid.columns) * pitch[0])).toBeLessThan(blank);
+    expect(Math.abs(y - at[1] - Math.floor(slot / grid.columns) * pitch[1])).toBeLessThan(blank);
+  }
 });
 
 describe.each(EVERY_GRID)('$paper, $grid.columns × $grid.rows', ({ paper, grid, choice }) => {
@@ -124,4 +144,13 @@ test('the scan check names codes too fine for their label, or too pale', async (
     '“Essay”: Too fine to scan at this size. Choose larger labels, or no caption.',
     expect.stringMatching(/^“Pale”: /),
   ]);
+});
+
+test('the scan check decodes one of the codes that look alike, and names them all', async () => {
+  const drawing = jest.spyOn((await loadSkia()).Skia.Surface, 'Make');
+  const style = { fg: '#EDEDED' };
+  const items = [1, 2, 3, 4, 5].map((n) => ({ format: 'qr', payload: `Seat ${n}`, style }));
+  const { problems } = await checkLabels(await entriesOf(...items), SHEET);
+  expect(drawing).toHaveBeenCalledTimes(1);
+  expect(problems.at(-1)).toBe('And 2 more.');
 });
