@@ -7,6 +7,11 @@ export const colorsOf = ({ data }) => new Int32Array(data.buffer, data.byteOffse
 
 export const channelsOf = (color) => [color & 255, (color >> 8) & 255, (color >> 16) & 255];
 
+export const colorOf = ([red, green, blue]) => red | (green << 8) | (blue << 16) | (255 << 24);
+
+/** From 0 to 1. */
+export const lightnessOf = ([red, green, blue]) => (red + 2 * green + blue) / (4 * 255);
+
 const isStep = (a, b) =>
   a !== b &&
   Math.abs((a & 255) - (b & 255)) +
@@ -31,8 +36,10 @@ export function createColorSampler() {
       const color = colors[at];
       if (color === before[at]) continue;
       const isEdge =
-        (differs(color, at - 1) && differs(color, at + 1)) ||
-        (differs(color, at - width) && differs(color, at + width));
+        differs(color, at - 1) ||
+        differs(color, at + 1) ||
+        differs(color, at - width) ||
+        differs(color, at + width);
       const counts = isEdge ? edges : areas;
       counts.set(color, (counts.get(color) ?? 0) + 1);
     }

@@ -1,7 +1,7 @@
 import { GIFEncoder } from 'gifenc';
 import { colorsOf } from './gifColors';
+import { createLookup } from './gifLookup';
 
-const UNCHANGED = 255;
 const KEEP_PREVIOUS_FRAME = 1;
 
 /** Browsers slow a frame that is shorter than this to a tenth of a second. */
@@ -16,8 +16,12 @@ const POSITION_OFFSET = 9;
  */
 export function createGifWriter({ width, height, palette, frameDelay }) {
   const encoder = GIFEncoder();
-  const { indexOf } = palette;
-  const shown = new Uint8Array(width * height).fill(UNCHANGED);
+  const patternOf = createLookup(palette);
+  const unchanged = palette.colors.length;
+  const table = [...palette.colors, [0, 0, 0]];
+  // Fewer bits an index make every code shorter.
+  const colorDepth = Math.ceil(Math.log2(table.length));
+  const shown = new Uint8Array(width * height).fill(unchanged);
   const changes = new Uint8Array(width * height);
   let previous = new Int32Array(width * height);
   let frameCount = 0;
@@ -26,8 +30,8 @@ export function createGifWriter({ width, height, palette, frameDelay }) {
   function findChanges(colors, before) {
     const box = { left: width, top: height, right: -1, bottom: -1 };
     let color = 0;
-    let index = 0;
-    changes.fill(UNCHANGED);
+    let pattern = 0;
+    changes.fill(unchanged);
     for (let y = 0; y < height; y += 1) {
       const start = y * width;
       const end = start + width;
@@ -37,8 +41,9 @@ export function createGifWriter({ width, height, palette, frameDelay }) {
         if (colors[at] === before[at]) continue;
         if (colors[at] !== color) {
           color = colors[at];
-          index = indexOf(color);
+          pattern = patternOf(color);
         }
+        const index = (pattern >> ((y & 1) * 16 + ((at - start) & 1) * 8)) & 255;
         if (index === shown[at]) continue;
         shown[at] = index;
         changes[at] = index;
@@ -77,13 +82,12 @@ export function createGifWriter({ width, height, palette, frameDelay }) {
     const isFirst = frameCount === 0;
     const start = encoder.bytesView().length;
     encoder.writeFrame(indexes, columns, rows, {
-      palette: isFirst
-        ? Array.from({ length: 256 }, (_, i) => palette.colors[i] ?? [0, 0, 0])
-        : null,
+      palette: isFirst ? table : null,
+      colorDepth,
       delay: nextDelay(),
       dispose: KEEP_PREVIOUS_FRAME,
       transparent: !isFirst,
-      transparentIndex: UNCHANGED,
+      transparentIndex: unchanged,
     });
     if (!isFirst) {
       // gifenc puts every frame at the corner.

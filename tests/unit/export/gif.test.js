@@ -6,7 +6,7 @@ import { renderExport } from '../../../services/export/renderExport';
 import { readPixels, withImage } from '../../../services/pixels/pixels';
 import { rasterizeScene } from '../../../services/pixels/sceneRaster';
 import { encodeGif } from '../../../utils/export/encodeGif';
-import { pathNode, rectPath } from '../../../utils/scene/nodes';
+import { backgroundNode, gradientAcross, pathNode, rectPath } from '../../../utils/scene/nodes';
 import { differenceOf, pixelAt } from '../../support/pictures';
 import { mixedScene } from '../../support/sampleScenes';
 
@@ -90,6 +90,43 @@ test('a picture that an object has passed over is as it was', async () => {
     differenceOf(frames[3], await drawn(await movingSquare(4, 100, nodes).sceneAt(3), frames[3]))
       .mean,
   ).toBeLessThan(3);
+});
+
+test('a dark gradient has no bands', async () => {
+  const fill = gradientAcross(
+    { width: 400, height: 300 },
+    { from: '#101828', to: '#344054', angle: 90 },
+  );
+  const subject = movingSquare(2, 100, [backgroundNode(400, 300, fill)]);
+  const [frame] = (await framesOf(await renderExport(subject, { format: 'gif', size: 400 })))
+    .frames;
+  const greens = Array.from({ length: 300 }, (_, y) => pixelAt(frame, 390, y)[1]);
+  const steps = greens.slice(1).map((green, y) => Math.abs(green - greens[y]));
+  expect(Math.max(...steps)).toBeLessThanOrEqual(2);
+});
+
+test('a picture with too many colours is dithered, so that each patch has the right mean', async () => {
+  const [width, height] = [256, 256];
+  const data = new Uint8Array(width * height * 4).map(
+    (_, at) => [(at >> 2) & 255, at >> 10, 128, 255][at & 3],
+  );
+  const given = { width, height, data };
+  const bytes = await encodeGif({
+    frames: 2,
+    frameDelay: 50,
+    width,
+    height,
+    pixelsAt: async () => given,
+  });
+  const { frames } = await framesOf(bytes);
+  const blurred = async (pixels) => ({
+    data: await sharp(pixels.data, { raw: { width, height, channels: 4 } })
+      .blur(1)
+      .raw()
+      .toBuffer(),
+  });
+  expect(differenceOf(await blurred(frames[0]), await blurred(given)).mean).toBeLessThan(1.6);
+  expect(frames[1]).toEqual(frames[0]);
 });
 
 test('later frames add only what changed', async () => {
