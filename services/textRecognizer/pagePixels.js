@@ -30,12 +30,14 @@ export function cropPixels(image, box, width, height) {
   const down = [(below[0] - x) / height, (below[1] - y) / height];
   const area = across[0] * down[1] - across[1] * down[0];
   const shrink = Math.min(Math.hypot(...across), Math.hypot(...down));
-  const crop = paintImage(width, height, (canvas, { Skia, FilterMode, MipmapMode, TileMode }) => {
+  const crop = paintImage(width, height, (canvas, skia) => {
+    const { Skia, BlendMode, FilterMode, MipmapMode, TileMode } = skia;
     const { Clamp } = TileMode;
     const mipmaps = shrink > MIPMAP_SHRINK ? MipmapMode.Nearest : MipmapMode.None;
     const shader = image.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, mipmaps);
     const paint = Skia.Paint();
     paint.setShader(shader);
+    paint.setBlendMode(BlendMode.Src);
     canvas.concat([
       down[1] / area,
       -down[0] / area,

@@ -5,7 +5,7 @@ import { mean, median } from './statistics';
 // Lengths are in line heights.
 const INDENT = 0.6;
 const MIN_PROSE_WIDTH = 7;
-const LIST_ITEM = /^([•·*–—-]|\(?\d{1,2}[.)]|\(?[a-z]\))\s/;
+const LIST_ITEM = /^([•·*–—-]|\(?\d{1,2}(?:\.\d{1,2})*[.)]|\(?[a-z]\))\s/;
 const AMOUNT_AT_END = /\d[.,]\d\d\s?\S{0,3}$/;
 
 /** A row of pieces as a single line, with its measures. */

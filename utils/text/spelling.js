@@ -60,6 +60,13 @@ const LOOK_ALIKES = [
   [/^[$€£]?\d[\d.,:]*O[\d.,:O]*\d$/, (word) => word.replace(/O/g, '0')],
 ];
 
+// A form's blank line, the side of a box and a receipt's row of stars are not writing.
+const RULES = [
+  [/^_+(?=[\p{L}\d][^_]*$)|(?<=^[^_]*[\p{L}\d:])_+$/u, () => ''],
+  [/(?<=[\p{L}\d])\[$/u, () => ''],
+  [/\*{2,}(?:[ckx]\*+)+/gi, (row) => '*'.repeat(row.length)],
+];
+
 const SPANISH_LOOK_ALIKES = [
   [/^i(?=\p{Lu}\p{Ll})(?!P[ah]|Pod|Mac)/u, () => '¡'],
   [/^EI$/, () => 'El'],
@@ -88,14 +95,14 @@ export function spellLines(lines) {
 
   const has = (chars) => glyphs.some((g) => g.probability > SURE_ACCENT && chars.includes(g.char));
   const [isGerman, isSpanish] = [has('äöüß'), has('¿ñ')];
-  const lookAlikes = isSpanish ? [...LOOK_ALIKES, ...SPANISH_LOOK_ALIKES] : LOOK_ALIKES;
+  const mendings = [...RULES, ...LOOK_ALIKES, ...(isSpanish ? SPANISH_LOOK_ALIKES : [])];
 
   const charOf = (glyph) =>
     isAccented(glyph.char) && !keepsAccent(glyph)
       ? (WITHOUT_CARON[glyph.char] ?? plainForm(glyph.char))
       : glyph.char;
   const textOf = (word) =>
-    lookAlikes.reduce(
+    mendings.reduce(
       (text, [pattern, mend]) => text.replace(pattern, mend),
       withQuotes((isGerman ? withEszetts(word.glyphs) : word.glyphs).map(charOf).join(''), isCurly),
     );

@@ -80,6 +80,7 @@ test('list items and short lines keep their breaks', () => {
   const lines = [
     '1. Bring a coat for the deck',
     '2. Be at the pier by half six',
+    '2.1. Wait by the blue gates',
     'Thanks,',
     'The crew',
   ];

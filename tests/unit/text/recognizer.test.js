@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { saveMedia } from '../../../services/files/media';
 import { recognizePhotos } from '../../../services/textRecognizer/recognizePhotos';
 import { recognize } from '../../../services/textRecognizer/textRecognizer';
@@ -21,7 +22,6 @@ test.each([
   ['spanish', 'Lora'],
 ])('%s in %s is read with its accents and signs', async (language, font) => {
   const text = await textOn(paragraph(PROSE[language], { font }), CARD);
-  if (process.env.V) console.log(language, font, wordScore(PROSE[language], text), text);
   expect(wordScore(PROSE[language], text)).toBeGreaterThanOrEqual(95);
 });
 
@@ -42,6 +42,26 @@ describe('a page that is not upright', () => {
     const error = angleOf(blocks[0].lines[0].box) - (turn * Math.PI) / 180;
     expect(Math.cos(error)).toBeGreaterThan(0.999);
   });
+});
+
+test('a blurred page gives the very same text after a quarter turn', async () => {
+  const text =
+    'L’eau s’écoule d’une source qu’on n’a pas vue, parfois très loin de l’endroit où elle naît.';
+  const png = await printPage(paragraph(text, { size: 15, width: 330 }), {
+    width: 380,
+    height: 130,
+  });
+  const blurred = await sharp(png).blur(1).toBuffer();
+  const readings = [];
+  for (const turn of [0, 90, 270]) {
+    const location = await saveMedia(await sharp(blurred).rotate(turn).toBuffer(), 'png');
+    const words = (await recognize(location)).flatMap(({ lines }) =>
+      lines.flatMap((line) => line.words),
+    );
+    readings.push(words.map((word) => [word.text, word.confidence.toFixed(1)]));
+  }
+  expect(readings[0].map(([word]) => word)).toContain('d’une');
+  expect(readings.slice(1)).toEqual([readings[0], readings[0]]);
 });
 
 test('columns are read one after another, under their heading', async () => {

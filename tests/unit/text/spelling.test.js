@@ -27,10 +27,12 @@ test.each([
   ['famiIies', 'families'],
   ['$1O5.00', '$105.00'],
   ['2ð:15', '20:15'],
+  ['_10/30/98 Name:___ 12[', '10/30/98 Name: 12'],
+  ['***c****k**', '***********'],
   ['señor iHola!', 'señor ¡Hola!'],
 ])('%s is read as %s', (read, meant) => expect(spelt(read)).toBe(meant));
 
 test('names and codes that only look like mistakes are left alone', () => {
-  const text = 'señor llama iPhone LinkedIn AB0CD 5lbs Øre';
+  const text = 'señor llama iPhone LinkedIn AB0CD 5lbs Øre __init__ a_b ____ [1]';
   expect(spelt(text)).toBe(text);
 });
