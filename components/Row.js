@@ -32,7 +32,7 @@ export default function Row({
         ) : null}
       </View>
       {value ? (
-        <AppText variant="value" tone="muted" numberOfLines={1} style={styles.value}>
+        <AppText variant="value" tone="muted" numberOfLines={2} style={styles.value}>
           {value}
         </AppText>
       ) : null}
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   text: { flex: 1, gap: 2 },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
 });

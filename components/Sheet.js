@@ -7,6 +7,7 @@ import { MAX_PAGE_WIDTH, RADIUS, SPACE } from '../constants/layout';
 import { useTheme } from '../contexts/theme';
 import { useRise } from '../hooks/useEntrance';
 import { useHiddenWhenCovered } from '../hooks/useHiddenWhenCovered';
+import { backOut } from '../stores/overlays';
 import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
 import Footer from './Footer';
@@ -74,7 +75,7 @@ export default function Sheet({ visible, ...props }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={props.title}
-      onRequestClose={props.onClose}
+      onRequestClose={() => backOut(props.onClose)}
     >
       <GestureHandlerRootView style={styles.fill}>
         <Panel {...props} />

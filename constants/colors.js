@@ -1,6 +1,7 @@
 const light = {
   page: '#F9F9F9',
   card: '#FFFFFF',
+  raised: '#FFFFFF',
   field: '#F2F2F7',
   border: '#E0E0E0',
   divider: '#F0F0F0',
@@ -25,6 +26,7 @@ const light = {
 const dark = {
   page: '#000000',
   card: '#1C1C1E',
+  raised: '#2C2C2E',
   field: '#2C2C2E',
   border: '#38383A',
   divider: '#2C2C2E',

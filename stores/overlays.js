@@ -42,6 +42,14 @@ export const showUndoToast = (title, undo, detail) =>
 export const useIsCovered = () =>
   useOverlays(({ dialogs, busy }) => dialogs.length > 0 || Boolean(busy));
 
+/** What Back does: it dismisses the dialog or cancels the work in front, or else calls `otherwise`. */
+export function backOut(otherwise) {
+  const { dialogs, busy } = useOverlays.getState();
+  if (dialogs[0]) dialogs[0].close(null);
+  else if (busy) busy.cancel?.();
+  else otherwise();
+}
+
 function openDialog(content) {
   return new Promise((resolve) => {
     const id = (lastId += 1);

@@ -44,7 +44,7 @@ export default function Toast({ title, detail, tone, icon, action, atTop }) {
   // With nothing to tap, it lets taps through to what it covers.
   const look = {
     ...place,
-    backgroundColor: colors.card,
+    backgroundColor: colors.raised,
     borderColor: colors.border,
     pointerEvents: action ? 'auto' : 'none',
   };

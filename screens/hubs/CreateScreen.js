@@ -56,7 +56,7 @@ export default function CreateScreen() {
             style={[styles.tile, { backgroundColor: colors.card }]}
           >
             <IconTile icon={icon} tone={tone} size={48} />
-            <AppText variant="cardTitle" style={styles.title}>
+            <AppText variant="cardTitle" unbroken style={styles.title}>
               {title}
             </AppText>
             <AppText variant="caption" tone="muted">

@@ -28,7 +28,7 @@ export default function IssuedInvoice({ invoice }) {
     <Card>
       <View style={styles.figures}>
         <Inline wrap>
-          <AppText variant="heading" style={styles.total}>
+          <AppText variant="heading" unbroken style={styles.total}>
             {formatMoney(totalsOf(invoice).total, invoice.currency)}
           </AppText>
           <Inline gap={SPACE.xs}>

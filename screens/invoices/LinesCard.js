@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -8,9 +8,13 @@ import { showUndoToast } from '../../stores/overlays';
 import { BLANK_LINE } from '../../utils/invoices/invoiceForm';
 import LineFields from './LineFields';
 
+const FIRST_DRAWN = 3;
+
 export default function LinesCard({ form }) {
   const { control, getValues } = form;
   const { fields, append, insert, remove } = useFieldArray({ control, name: 'lines' });
+  // A long draft opens at once, and its later lines follow.
+  const drawn = useDeferredValue(Infinity, FIRST_DRAWN);
 
   const removeLine = useCallback(
     (index) => {
@@ -23,7 +27,7 @@ export default function LinesCard({ form }) {
 
   return (
     <Card title="Items" icon="list-outline">
-      {fields.map((field, index) => (
+      {fields.slice(0, drawn).map((field, index) => (
         <LineFields
           key={field.id}
           form={form}

@@ -42,7 +42,7 @@ export default function SelectionBar({ ids, onDone }) {
   return (
     <View
       onLayout={onLayout}
-      style={[styles.bar, { bottom, backgroundColor: colors.card, borderColor: colors.border }]}
+      style={[styles.bar, { bottom, backgroundColor: colors.raised, borderColor: colors.border }]}
     >
       <IconButton icon="close" tone="muted" label="Stop selecting" onPress={onDone} />
       <Button

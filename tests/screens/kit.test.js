@@ -4,9 +4,10 @@ import { DeviceEventEmitter, PixelRatio, Platform, StyleSheet } from 'react-nati
 import Button from '../../components/Button';
 import OverlayHost from '../../components/overlays/OverlayHost';
 import Page from '../../components/Page';
+import Sheet from '../../components/Sheet';
 import TextField from '../../components/TextField';
 import { useTask } from '../../hooks/useTask';
-import { hideToast, showToast } from '../../stores/overlays';
+import { confirm, hideToast, showToast } from '../../stores/overlays';
 
 function Layout() {
   return (
@@ -60,6 +61,21 @@ test('work that must not stop offers no Cancel', async () => {
   expect(screen.queryByLabelText('Cancel')).toBeNull();
   await act(() => finish());
   expect(screen.queryByText('Restoring')).toBeNull();
+});
+
+test('in a sheet, Back dismisses the dialog in front before the sheet', async () => {
+  const onClose = jest.fn();
+  await open(() => <Sheet visible title="Edit item" onClose={onClose} />);
+  const back = () =>
+    fireEvent(screen.getByText('Edit item', { includeHiddenElements: true }), 'requestClose');
+  let answer;
+  await act(() => void (answer = confirm({ title: 'Discard changes?', confirmLabel: 'Discard' })));
+  await back();
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+  expect(await answer).toBe(false);
+  expect(onClose).not.toHaveBeenCalled();
+  await back();
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test('in large text one word shrinks to fit its button, and a phrase wraps', async () => {
