@@ -9,7 +9,6 @@ import Tappable from './Tappable';
 const VARIANTS = {
   primary: (colors) => ({ fill: colors.accentFill, ink: 'onFill' }),
   danger: (colors) => ({ fill: colors.dangerFill, ink: 'onFill' }),
-  success: (colors) => ({ fill: colors.successFill, ink: 'onFill' }),
   neutral: (colors) => ({ fill: colors.field, ink: 'text' }),
   tinted: (colors, tone) => ({
     fill: tint(colors[tone]),

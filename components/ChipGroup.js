@@ -35,9 +35,9 @@ function Strip({ chosen, children }) {
 
 /**
  * One choice among `options` ({ value, label, icon?, count?, disabled? }). They wrap, or with
- * `scroll` run sideways to the edges of a parent padded by 16. Children follow the last chip.
+ * `scroll` run sideways to the edges of a parent padded by 16.
  */
-export default function ChipGroup({ label, hint, options, value, onChange, scroll, children }) {
+export default function ChipGroup({ label, hint, options, value, onChange, scroll }) {
   const [places, setPlaces] = useState({});
   const placing =
     (choice) =>
@@ -61,7 +61,6 @@ export default function ChipGroup({ label, hint, options, value, onChange, scrol
           {...chip}
         />
       ))}
-      {children}
     </View>
   );
   return (

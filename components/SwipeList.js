@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeListView, SwipeRow } from 'react-native-swipe-list-view';
 import { SPACE } from '../constants/layout';
@@ -8,6 +9,12 @@ import Tappable from './Tappable';
 const OPEN_WIDTH = 76;
 
 const hasChanged = (was, now) => was.item !== now.item || was.renderItem !== now.renderItem;
+
+/** What lies under a row is drawn after the row itself. */
+function Underside({ children }) {
+  const isDrawn = useDeferredValue(true, false);
+  return isDrawn ? <View style={styles.actions}>{children}</View> : null;
+}
 
 function SwipeAction({ icon, fill, ...props }) {
   const { colors } = useTheme();
@@ -46,7 +53,7 @@ export default function SwipeList({
       return action(item);
     };
     return (
-      <View style={styles.actions}>
+      <Underside>
         <SwipeAction
           icon="trash"
           fill="dangerFill"
@@ -61,7 +68,7 @@ export default function SwipeList({
             onPress={closing(onFavorite)}
           />
         ) : null}
-      </View>
+      </Underside>
     );
   }
 

@@ -10,6 +10,6 @@ const MIME_TYPES = {
   vcf: 'text/x-vcard',
 };
 
-export const extensionOf = (name) => name.slice(name.lastIndexOf('.') + 1).toLowerCase();
+const extensionOf = (name) => name.slice(name.lastIndexOf('.') + 1).toLowerCase();
 
 export const mimeTypeOf = (name) => MIME_TYPES[extensionOf(name)] ?? 'application/octet-stream';

@@ -22,11 +22,13 @@ const OPTIONS = Object.entries(SHELVES).map(([value, { label }]) => ({ value, la
 const setShelf = (shelf) => useLibraryView.setState({ shelf });
 const setQuery = (query) => useLibraryView.setState({ query });
 
-export default function LibraryScreen() {
-  const router = useRouter();
-  const { shelf, query } = useLibraryView();
-  const { List } = SHELVES[shelf];
+function Search() {
+  return <SearchField value={useLibraryView((view) => view.query)} onChangeText={setQuery} />;
+}
 
+function Header() {
+  const router = useRouter();
+  const shelf = useLibraryView((view) => view.shelf);
   const toFolders = (
     <IconButton
       icon="folder-outline"
@@ -36,17 +38,28 @@ export default function LibraryScreen() {
       onPress={() => router.push('/folders')}
     />
   );
-  const header = (
+  return (
     <View style={styles.header}>
       <TabTitle title="Library" actions={shelf === 'codes' ? toFolders : null} />
-      <SearchField value={query} onChangeText={setQuery} />
+      <Search />
       <Segmented options={OPTIONS} value={shelf} onChange={setShelf} />
     </View>
   );
+}
 
+// One element for every render, so that a keystroke redraws only the field and the list.
+const HEADER = <Header />;
+
+function Shelf() {
+  const { shelf, query } = useLibraryView();
+  const { List } = SHELVES[shelf];
+  return <List query={query} header={HEADER} />;
+}
+
+export default function LibraryScreen() {
   return (
     <TabPage scroll={false}>
-      <List query={query} header={header} />
+      <Shelf />
     </TabPage>
   );
 }

@@ -67,7 +67,7 @@ test('in a sheet, Back dismisses the dialog in front before the sheet', async ()
   const onClose = jest.fn();
   await open(() => <Sheet visible title="Edit item" onClose={onClose} />);
   const back = () =>
-    fireEvent(screen.getByText('Edit item', { includeHiddenElements: true }), 'requestClose');
+    fireEvent(screen.getByLabelText('Edit item', { includeHiddenElements: true }), 'requestClose');
   let answer;
   await act(() => void (answer = confirm({ title: 'Discard changes?', confirmLabel: 'Discard' })));
   await back();

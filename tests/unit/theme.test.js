@@ -35,6 +35,15 @@ describe.each(Object.entries(PALETTES))('the %s theme', (_name, colors) => {
     }
   });
 
+  test.each(['text', 'muted', 'accent', 'danger'])(
+    '%s text reads on a toast or floating bar',
+    (tone) => {
+      for (const ground of [colors.raised, over(tint(colors[tone]), colors.raised)]) {
+        expect(colord(colors[tone]).contrast(ground)).toBeGreaterThanOrEqual(4.5);
+      }
+    },
+  );
+
   test.each(['accentFill', 'dangerFill', 'successFill'])('text on %s reaches 4.5:1', (fill) => {
     expect(colord(colors.onFill).contrast(colors[fill])).toBeGreaterThanOrEqual(4.5);
   });

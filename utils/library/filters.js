@@ -2,7 +2,7 @@ import { CODE_FORMATS } from '../codes/formats';
 import { CONTENT_TYPES, describePayload } from '../payloads/contentTypes';
 import { createSearch, foldText } from '../search';
 
-export const CODE_FILTERS = {
+const CODE_FILTERS = {
   all: { label: 'All', keeps: () => true },
   qr: { label: 'QR', keeps: (code) => code.kind === 'qr' },
   barcode: { label: 'Barcodes', keeps: (code) => code.kind === 'barcode' },
