@@ -3,12 +3,14 @@ import { checkpoint } from './tasks';
 const PREPARED_AT_A_TIME = 200;
 const NON_ASCII = /[^\x20-\x7e]/;
 
-/** Lower case and without accents, so that "cafe" finds "Café". */
+/** Lower case, without accents and with straight quotes, so that "cafe" finds "Café". */
 export const foldText = (text) =>
   NON_ASCII.test(text)
     ? text
         .normalize('NFD')
         .replace(/[\u0300-\u036f]/g, '')
+        .replace(/[‘’]/g, "'")
+        .replace(/[“”]/g, '"')
         .toLowerCase()
     : text.toLowerCase();
 

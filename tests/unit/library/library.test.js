@@ -87,6 +87,13 @@ test('Wi-Fi passwords and ciphertext are in no title and no search', () => {
   expect(found('corner')).toHaveLength(1);
 });
 
+test('straight and curly quotes find each other', () => {
+  saveCode({ format: 'qr', payload: 'l’eau' });
+  saveCode({ format: 'qr', payload: 'it\'s "new"' });
+  expect(found("l'eau")).toEqual(['l’eau']);
+  expect(found('it’s “new”')).toHaveLength(1);
+});
+
 test('a prepared search reads no record again', async () => {
   const textOf = jest.fn((record) => record.name);
   const search = createSearch(textOf);
