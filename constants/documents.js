@@ -7,6 +7,8 @@ export const EDGE_SEARCH_SIDE = 256;
 export const MAX_PAGE_SIDE = 3000;
 export const PAGE_PREVIEW_SIDE = 1000;
 export const PAGE_THUMBNAIL_SIDE = 240;
+/** Thumbnails are cut from a copy of the photo this long. */
+export const SMALL_PHOTO_SIDE = 720;
 export const PAGE_JPEG_QUALITY = 85;
 
 export const PAGE_FILTERS = {

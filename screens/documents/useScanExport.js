@@ -1,12 +1,11 @@
 import { useRouter } from 'expo-router';
 import { useOpenTextResult } from '../../hooks/useOpenTextResult';
 import { useTask } from '../../hooks/useTask';
-import { finishPages } from '../../services/documents/pageFiles';
+import { namedPageFiles, pagesForPdf, recognizePages } from '../../services/documents/pageFiles';
 import { imagesToPdf } from '../../services/pdf/imagesToPdf';
 import { showToast } from '../../stores/overlays';
 import { keepPdf } from '../../stores/pdfDocActions';
 import { setScanStatus } from '../../stores/scanActions';
-import { stepOf } from '../../utils/tasks';
 
 /** The three ways out of a scan. `onDone` is called when one of them has run its course. */
 export function useScanExport({ id, pages }, name, onDone) {
@@ -16,10 +15,9 @@ export function useScanExport({ id, pages }, name, onDone) {
 
   async function asPdf({ pageSize, withText }) {
     const result = await run('Making the PDF', async (task) => {
-      const finished = await finishPages(pages, { name, withText }, stepOf(task, 0, 2));
-      const images = finished.map(({ location, ...image }) => ({ ...image, uri: location }));
-      const bytes = await imagesToPdf(images, { pageSize }, stepOf(task, 1, 2));
-      const hasText = finished.some((page) => page.blocks?.length > 0);
+      const images = await pagesForPdf(pages, { withText }, task);
+      const bytes = await imagesToPdf(images, { pageSize }, { signal: task.signal });
+      const hasText = images.some((image) => image.blocks?.length > 0);
       return { doc: await keepPdf(name, bytes, pages.length), hasText };
     });
     if (!result) return;
@@ -38,27 +36,17 @@ export function useScanExport({ id, pages }, name, onDone) {
 
   /** `deliver(files)` resolves to true once the files are saved. */
   async function asImages(deliver) {
-    const files = await run('Making the images', (task) => finishPages(pages, { name }, task));
+    const files = await run('Making the images', (task) => namedPageFiles(pages, name, task));
     if (!files) return;
     if (await deliver(files)) setScanStatus(id, 'exported');
     onDone();
   }
 
   async function asText() {
-    const finished = await run('Reading the text', (task) =>
-      finishPages(pages, { name, withText: true }, task),
-    );
-    if (!finished) return;
+    const read = await run('Recognising text', (task) => recognizePages(pages, task));
+    if (!read) return;
     onDone();
-    openTextResult({
-      pages: finished.map(({ location, width, height, blocks }, index) => ({
-        imageUri: location,
-        width,
-        height,
-        blocks,
-        pageNumber: index + 1,
-      })),
-    });
+    openTextResult({ pages: read.map(({ uri, ...page }) => ({ ...page, imageUri: uri })) });
   }
 
   return { asPdf, asImages, asText };

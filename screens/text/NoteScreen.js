@@ -7,16 +7,19 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { deleteNote, saveNote } from '../../stores/noteActions';
 import { notes } from '../../stores/notes';
+import { applyEdit } from '../../utils/text/textParts';
 import ChipBar from './ChipBar';
 import LinksChip from './LinksChip';
 import SaveButton from './SaveButton';
 import TextActions from './TextActions';
 import TextEditor from './TextEditor';
+import { useTextPart } from './useTextPart';
 
 function NoteEditor({ note }) {
   const goBack = useGoBack();
   const [text, setText] = useState(note.text);
   const [savedText, setSavedText] = useState(note.text);
+  const part = useTextPart(text, (edit) => setText(applyEdit(text, edit)));
   const allowLeaving = useLeaveGuard(text !== savedText);
 
   async function save() {
@@ -39,9 +42,9 @@ function NoteEditor({ note }) {
   return (
     <Page title="Note" scroll={false} actions={<TextActions text={text} />} footer={footer}>
       <ChipBar>
-        <LinksChip text={text} />
+        <LinksChip text={part.text} />
       </ChipBar>
-      <TextEditor label="Note text" value={text} onChangeText={setText} />
+      <TextEditor label="Note text" part={part} />
     </Page>
   );
 }

@@ -1,11 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import Page from '../../components/Page';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
-import { doubtFrom, lineAt } from '../../utils/text/draft';
-import { countOf } from '../../utils/words';
+import { lineAt } from '../../utils/text/draft';
+import CheckWords from './CheckWords';
 import ChipBar from './ChipBar';
 import LinksChip from './LinksChip';
 import PictureStrip from './PictureStrip';
@@ -14,21 +14,37 @@ import { selectRange } from './selectRange';
 import TextActions from './TextActions';
 import TextEditor from './TextEditor';
 import { useResultDraft } from './useResultDraft';
+import { useTextPart } from './useTextPart';
 
 // Shares of the window's height. Over a keyboard the picture shows only the line being edited.
 const PICTURE_SHARE = 0.3;
 const PICTURE_SHARE_WHILE_TYPING = 0.09;
 
 export default function ResultEditor({ result }) {
-  const { draft, isSaved, edit, toggleLineBreaks, save } = useResultDraft(result);
+  const { draft, isSaved, edit, check, toggleLineBreaks, save } = useResultDraft(result);
+  const part = useTextPart(draft.text, edit);
   const input = useRef(null);
-  const [selection, setSelection] = useState(null);
+  const toSelect = useRef(null);
+  const [caret, setCaret] = useState(null);
   const isTyping = useKeyboardOpen();
   const { height } = useWindowDimensions();
 
-  function select({ start, end }) {
-    selectRange(input.current, { start, end });
-    setSelection({ start, end });
+  // A line can be selected only once the field holds its part.
+  useEffect(() => {
+    if (!toSelect.current) return;
+    const { start, end } = toSelect.current;
+    toSelect.current = null;
+    selectRange(input.current, {
+      start: start - part.start,
+      end: Math.min(end, part.end) - part.start,
+    });
+  });
+
+  function selectLine(line) {
+    const mark = draft.lines.find((each) => each.line === line);
+    toSelect.current = mark;
+    part.showPlace(mark.start);
+    setCaret({ place: mark.start });
   }
 
   const actions = isTyping ? (
@@ -46,23 +62,14 @@ export default function ResultEditor({ result }) {
         <PictureStrip
           pages={result.pages}
           maxHeight={height * (isTyping ? PICTURE_SHARE_WHILE_TYPING : PICTURE_SHARE)}
-          active={selection ? lineAt(draft, selection.start) : undefined}
+          active={caret ? lineAt(draft, caret.place) : undefined}
           doubts={draft.doubts}
-          onPickLine={(line) => select(draft.lines.find((mark) => mark.line === line))}
+          onPickLine={selectLine}
         />
       ) : null}
       <ChipBar>
-        {draft.doubts.length > 0 ? (
-          <Chip
-            label={`Check ${draft.doubts.length}`}
-            aria-label={`Check ${countOf(draft.doubts.length, 'doubtful word')}`}
-            icon="alert-circle-outline"
-            accessibilityHint="Selects the next one"
-            repeatable
-            onPress={() => select(doubtFrom(draft, selection?.end ?? 0))}
-          />
-        ) : null}
-        <LinksChip text={draft.text} />
+        <CheckWords draft={draft} pages={result.pages} onCheck={check} />
+        <LinksChip text={part.text} />
         {draft.joints.length > 0 ? (
           <Chip
             label="Line breaks"
@@ -79,9 +86,10 @@ export default function ResultEditor({ result }) {
       <TextEditor
         ref={input}
         label="Recognised text"
-        value={draft.text}
-        onChangeText={edit}
-        onSelectionChange={({ nativeEvent }) => setSelection(nativeEvent.selection)}
+        part={part}
+        onSelectionChange={({ nativeEvent }) =>
+          setCaret({ place: part.start + nativeEvent.selection.start })
+        }
       />
     </Page>
   );

@@ -1,5 +1,12 @@
 import IconButton from '../../components/IconButton';
-import { copyText, shareText } from '../../stores/deliver';
+import { MAX_SHARED_TEXT_LENGTH } from '../../constants/text';
+import { tempFile } from '../../services/files/media';
+import { copyText, shareFile, shareText } from '../../stores/deliver';
+
+const share = async (text) =>
+  text.length > MAX_SHARED_TEXT_LENGTH
+    ? shareFile(await tempFile('Text.txt', text))
+    : shareText(text);
 
 export default function TextActions({ text }) {
   const disabled = text.trim() === '';
@@ -15,7 +22,7 @@ export default function TextActions({ text }) {
         icon="share-outline"
         label="Share"
         disabled={disabled}
-        onPress={() => shareText(text)}
+        onPress={() => share(text)}
       />
     </>
   );

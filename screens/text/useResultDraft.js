@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { newNote, saveNote } from '../../stores/noteActions';
 import { showToast } from '../../stores/overlays';
-import { draftOf, withLineBreaks, withText } from '../../utils/text/draft';
+import { draftOf, withChecked, withEdit, withLineBreaks } from '../../utils/text/draft';
 
 /** The text being corrected. Saving it again updates the same note. */
 export function useResultDraft(result) {
@@ -13,13 +13,16 @@ export function useResultDraft(result) {
   const isSaved = savedText === draft.text;
   useLeaveGuard(isEdited && !isSaved, 'Your edits to the text have not been saved as a note.');
 
+  function correct(change) {
+    setDraft(change);
+    setEdited(true);
+  }
+
   return {
     draft,
     isSaved,
-    edit(text) {
-      setDraft((current) => withText(current, text));
-      setEdited(true);
-    },
+    edit: (edit) => correct((current) => withEdit(current, edit)),
+    check: (doubt, text) => correct(withChecked(draft, doubt, text)),
     toggleLineBreaks: () =>
       setDraft((current) => withLineBreaks(current, !current.keepsLineBreaks)),
     async save() {

@@ -6,40 +6,58 @@ import { encodeImage, withImage } from '../pixels/pixels';
 import { recognize } from '../textRecognizer/textRecognizer';
 import { flattenPage } from './pagePixels';
 
-const pageFile = (page, maxSide, name) =>
-  withImage(flattenPage(page, maxSide), async (image) => ({
-    ...(await tempFile(name, await encodeImage(image, 'jpeg', PAGE_JPEG_QUALITY))),
-    width: image.width(),
-    height: image.height(),
-  }));
+/** Keeps an image as a passing JPEG, `{ uri, width, height }`, and disposes of it. */
+export const asJpeg = (pendingImage, name = 'page.jpg') =>
+  withImage(pendingImage, async (image) => {
+    const { location } = await tempFile(name, await encodeImage(image, 'jpeg', PAGE_JPEG_QUALITY));
+    return { uri: location, width: image.width(), height: image.height() };
+  });
 
-const previews = new Map();
-let lastPreview = Promise.resolve();
+const pageFile = (page, name) => asJpeg(flattenPage(page, MAX_PAGE_SIDE), name);
 
-/** The location of a small picture of the finished page. Photos are decoded one at a time. */
-export function pagePreview(page, side) {
-  const key = JSON.stringify([page.imageUri, page.corners, page.filter, side]);
-  if (!previews.has(key)) {
-    const preview = lastPreview.then(async () => {
-      await checkpoint({});
-      return (await pageFile(page, side, 'preview.jpg')).location;
-    });
-    previews.set(key, preview);
-    lastPreview = preview.catch(() => previews.delete(key));
-  }
-  return previews.get(key);
-}
-
-/** Each page as a passing JPEG, `{ name, location, width, height }`, with its text's `blocks` if asked. */
-export async function finishPages(pages, { name, withText }, task) {
-  const finished = [];
+async function mapPages(pages, task, work) {
+  const results = [];
   for (const [index, page] of pages.entries()) {
     const step = stepOf(task, index, pages.length, `Page ${index + 1} of ${pages.length}`);
     await checkpoint(step, 0);
-    const number = String(index + 1).padStart(String(pages.length).length, '0');
-    const fileName = safeFileName(pages.length > 1 ? `${name} ${number}` : name, 'jpg');
-    const file = await pageFile(page, MAX_PAGE_SIDE, fileName);
-    finished.push({ ...file, blocks: withText ? await recognize(file.location, step) : undefined });
+    results.push(await work(page, step, index));
   }
-  return finished;
+  return results;
 }
+
+// Each photo's latest reading, so that a second export or a retry after Cancel need not read again.
+const readings = new Map();
+
+/** A page is read unfiltered, since B&W drops faint print. */
+async function readingOf(page, step) {
+  const outline = String(page.corners);
+  if (readings.get(page.imageUri)?.outline !== outline) {
+    const file = await pageFile({ ...page, filter: 'original' });
+    const blocks = await recognize(file.uri, step);
+    readings.set(page.imageUri, { outline, reading: { ...file, blocks } });
+  }
+  return readings.get(page.imageUri).reading;
+}
+
+/** Each page as `{ uri, width, height, blocks }`: its unfiltered picture, and the text in it. */
+export function recognizePages(pages, task, finish = (reading) => reading) {
+  const photos = new Set(pages.map((page) => page.imageUri));
+  [...readings.keys()].filter((uri) => !photos.has(uri)).forEach((uri) => readings.delete(uri));
+  return mapPages(pages, task, async (page, step) => finish(await readingOf(page, step), page));
+}
+
+/** Each finished page as imagesToPdf takes it, with the `blocks` of its text if asked. */
+export const pagesForPdf = (pages, { withText }, task) =>
+  withText
+    ? recognizePages(pages, task, async (reading, page) =>
+        page.filter === 'original' ? reading : { ...reading, ...(await pageFile(page)) },
+      )
+    : mapPages(pages, task, (page) => pageFile(page));
+
+/** Each finished page as a file `{ name, location }`, numbered so that the names sort in order. */
+export const namedPageFiles = (pages, title, task) =>
+  mapPages(pages, task, async (page, _step, index) => {
+    const number = String(index + 1).padStart(String(pages.length).length, '0');
+    const name = safeFileName(pages.length > 1 ? `${title} ${number}` : title, 'jpg');
+    return { name, location: (await pageFile(page, name)).uri };
+  });

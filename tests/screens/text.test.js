@@ -63,16 +63,46 @@ test('a refused camera is explained, with the way to Settings', async () => {
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();
 });
 
-test('doubtful words are selected in turn in the native field', async () => {
+const pageOf = (texts) => ({
+  imageUri: 'file:///page.jpg',
+  width: 400,
+  height: 300,
+  blocks: [paragraphOf(texts)],
+});
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('doubtful words are checked in turn, and closing keeps what was typed', async () => {
+  useTextResult.setState({ pages: [pageOf(['one tw? three', 'f?ur f?ve'])] });
+  await renderRouter({ index: TextResultScreen });
+  await press('Check 3 doubtful words');
+  await fireEvent.changeText(screen.getByDisplayValue('tw?'), 'two');
+  await press('Replace');
+  expect(screen.getByText('Check word 2 of 3')).toBeOnTheScreen();
+  await fireEvent.changeText(screen.getByDisplayValue('f?ur'), 'four');
+  await press('Close');
+  expect(screen.getByDisplayValue('one two three four f?ve')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Check 1 doubtful word' })).toBeOnTheScreen();
+});
+
+test('a long text is edited a part at a time, and a tapped line is selected in its own part', async () => {
   const setSelection = jest.fn();
   TextInput.prototype.setSelection = setSelection;
-  useTextResult.setState({ pages: [{ blocks: [paragraphOf(['one tw? three', 'f?ur'])] }] });
+  const filler = 'A line of a long report.\n'.repeat(1100);
+  useTextResult.setState({ pages: [{ text: filler }, pageOf(['The end'])] });
   await renderRouter({ index: TextResultScreen });
-  const check = screen.getByRole('button', { name: 'Check 2 doubtful words' });
-  await fireEvent.press(check);
-  await fireEvent.press(check);
-  expect(setSelection.mock.calls).toEqual([
-    [4, 7],
-    [14, 18],
-  ]);
+  const field = () => screen.getByLabelText('Recognised text');
+  await fireEvent.changeText(field(), `Title\n${field().props.value}`);
+  expect(screen.getByText('Part 1 of 2')).toBeOnTheScreen();
+
+  await fireEvent(screen.getByTestId('pictures'), 'layout', {
+    nativeEvent: { layout: { width: 400 } },
+  });
+  await fireEvent.press(screen.getByLabelText(/a box on each line/), {
+    nativeEvent: { locationX: 20, locationY: 10 },
+  });
+  expect(screen.getByText('Part 2 of 2')).toBeOnTheScreen();
+  const second = field().props.value;
+  expect(second.slice(...setSelection.mock.calls[0])).toBe('The end');
+  await press('Previous part');
+  expect(field().props.value + second).toBe(`Title\n${filler}\nThe end`);
 });

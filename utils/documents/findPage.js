@@ -4,6 +4,8 @@ import { printFinder } from './printMarks';
 
 const LINE_BUDGET = { count: 40, perDirection: 8 };
 const LEAST_SIDE_SUPPORT = 0.35;
+// Paper is never quite straight, and its margin is better cut than a sliver of the table kept.
+const INSET = 0.7;
 const OVERHANG_SHARE = 0.06;
 const MOST_CORNER_COSINE = Math.cos((45 * Math.PI) / 180);
 
@@ -35,15 +37,17 @@ function candidateSides(gradients) {
     const sums = supportAlong(line, gradients, reach);
     const upTo = (position) => sums[reach + Math.round(position)];
     const total = sums[sums.length - 1];
-    const reversed = { nx: -line.nx, ny: -line.ny, offset: -line.offset };
+    const facing = (sign, worth, support) => ({
+      nx: sign * line.nx,
+      ny: sign * line.ny,
+      offset: sign * line.offset + INSET,
+      total,
+      worth,
+      support,
+    });
     return [
-      { ...line, total, worth: 1, support: (from, to) => upTo(to) - upTo(from) },
-      {
-        ...reversed,
-        total,
-        worth: DARK_INSIDE_WORTH,
-        support: (from, to) => upTo(-from) - upTo(-to),
-      },
+      facing(1, 1, (from, to) => upTo(to) - upTo(from)),
+      facing(-1, DARK_INSIDE_WORTH, (from, to) => upTo(-from) - upTo(-to)),
     ];
   });
   // Where a page runs out of the photo, the photo's border stands in for its side.

@@ -1,16 +1,19 @@
 import { DOUBTFUL_BELOW } from '../../constants/text';
 import { linesWithEndings } from './plainText';
+import { applyEdit } from './textParts';
+
+const CONTEXT_LENGTH = 36;
 
 // A draft is editable text that remembers where it came from. Its marks are ranges
 // `{ start, end }` that move with each edit:
 //   lines    a recognised `line` of the page at `pageIndex`
-//   doubts   a `word` that was read with little confidence, until it is edited
+//   doubts   a `word` there that was read with little confidence, until it is edited or checked
 //   joints   where a paragraph wrapped, with its `broken` and `joined` forms, until it is edited
 
-function doubtsIn(line, start, end) {
+function doubtsIn({ line, pageIndex, start, end }) {
   let offset = start;
   return line.words.flatMap((word) => {
-    const mark = { word, start: offset, end: Math.min(end, offset + word.text.length) };
+    const mark = { word, pageIndex, start: offset, end: Math.min(end, offset + word.text.length) };
     offset += word.text.length + 1;
     return word.confidence < DOUBTFUL_BELOW ? [mark] : [];
   });
@@ -24,9 +27,9 @@ export function draftOf(pages) {
     if (draft.text && (blocks.length > 0 || text.trim())) append('\n\n');
     if (blocks.length === 0) append(text.trim());
     for (const { line, text: lineText, broken, joined } of linesWithEndings(blocks)) {
-      const range = append(lineText);
-      draft.lines.push({ ...range, line, pageIndex });
-      draft.doubts.push(...doubtsIn(line, range.start, range.end));
+      const mark = { ...append(lineText), line, pageIndex };
+      draft.lines.push(mark);
+      draft.doubts.push(...doubtsIn(mark));
       const ending = append(joined);
       if (broken !== joined) draft.joints.push({ ...ending, broken, joined });
     }
@@ -34,33 +37,32 @@ export function draftOf(pages) {
   return draft;
 }
 
-/** The range of `before` that was replaced to give `after`. */
-function changedRange(before, after) {
-  const shortest = Math.min(before.length, after.length);
-  let [head, tail] = [0, 0];
-  while (head < shortest && before[head] === after[head]) head += 1;
-  while (
-    tail < shortest - head &&
-    before[before.length - 1 - tail] === after[after.length - 1 - tail]
-  ) {
-    tail += 1;
-  }
-  return { from: head, to: before.length - tail };
-}
+const shiftedBy = (by, mark) => ({ ...mark, start: mark.start + by, end: mark.end + by });
 
-export function withText(draft, text) {
-  const { from, to } = changedRange(draft.text, text);
-  const growth = text.length - draft.text.length;
+export function withEdit(draft, edit) {
+  const { start: from, end: to } = edit;
+  const growth = edit.text.length - (to - from);
   const moved = (place) => (place >= to ? place + growth : Math.min(place, from));
-  const shifted = (mark) =>
-    mark.start >= to ? { ...mark, start: mark.start + growth, end: mark.end + growth } : mark;
+  const shifted = (mark) => (mark.start >= to ? shiftedBy(growth, mark) : mark);
   return {
     ...draft,
-    text,
+    text: applyEdit(draft.text, edit),
     lines: draft.lines.map((mark) => ({ ...mark, start: moved(mark.start), end: moved(mark.end) })),
     doubts: draft.doubts.filter(({ start, end }) => end < from || start > to).map(shifted),
     joints: draft.joints.filter(({ start, end }) => end <= from || start >= to).map(shifted),
   };
+}
+
+/** Settles a doubtful word as `text`. An empty text removes the word, and a space beside it. */
+export function withChecked(draft, doubt, text) {
+  let { start, end } = doubt;
+  if (text === '' && draft.text[start - 1] === ' ') start -= 1;
+  else if (text === '' && draft.text[end] === ' ') end += 1;
+  const growth = text.length - (end - start);
+  const doubts = draft.doubts
+    .filter((mark) => mark !== doubt)
+    .map((mark) => (mark.start >= end ? shiftedBy(growth, mark) : mark));
+  return { ...withEdit(draft, { start, end, text }), doubts };
 }
 
 /** Breaks or joins the paragraphs' lines, and keeps every edit. */
@@ -104,6 +106,16 @@ export const lineAt = (draft, place) =>
   draft.lines.find(({ start, end }) => place >= start && place < end) ??
   draft.lines.find(({ end }) => place === end);
 
-/** The first doubtful word from a place on, going round to the start. */
-export const doubtFrom = (draft, place) =>
-  draft.doubts.find(({ start }) => start >= place) ?? draft.doubts[0];
+/** A marked `word`, with the few words `before` and `after` it on its line. */
+export function wordsAround({ text }, { start, end }) {
+  const before = text
+    .slice(Math.max(0, start - CONTEXT_LENGTH), start)
+    .split('\n')
+    .at(-1);
+  const [after] = text.slice(end, end + CONTEXT_LENGTH).split('\n');
+  return {
+    before: before.length < CONTEXT_LENGTH ? before : before.replace(/^\S*/, '…'),
+    word: text.slice(start, end),
+    after: after.length < CONTEXT_LENGTH ? after : after.replace(/\S*$/, '…'),
+  };
+}
