@@ -1,5 +1,6 @@
 import { CODE_FORMATS } from '../codes/formats';
 import { CONTENT_TYPES, describePayload } from '../payloads/contentTypes';
+import { unescapeValue } from '../payloads/taggedFields';
 import { createSearch, foldText } from '../search';
 
 const CODE_FILTERS = {
@@ -28,16 +29,19 @@ export function filtersWith(folders) {
 
 export const titleOf = (code) => code.name || describePayload(code.payload);
 
+// The first field tagged S. Parsing every field takes several times as long, over thousands of codes.
+const WIFI_NAME = /^\s*WIFI:(?:(?:[^;\\]|\\[^])*;)*?\s*S\s*:((?:[^;\\]|\\[^])*)/i;
+
 // Wi-Fi passwords and ciphertext are not searched.
 function openContentOf({ contentType, encrypted, payload }) {
   if (encrypted) return describePayload(payload);
-  return contentType === 'wifi' ? CONTENT_TYPES.wifi.parse(payload.trimStart())?.ssid : payload;
+  return contentType === 'wifi' ? unescapeValue(WIFI_NAME.exec(payload)?.[1] ?? '') : payload;
 }
 
 function searchTextOf(code) {
   const content = openContentOf(code);
   const kinds = `${CODE_FORMATS[code.format]?.label} ${CONTENT_TYPES[code.contentType]?.label}`;
-  return `${code.name ?? ''} ${content ?? ''} ${kinds}`;
+  return `${code.name ?? ''} ${content} ${kinds}`;
 }
 
 export const searchCodes = createSearch(searchTextOf);

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   clearHistory,
   duplicateCode,
@@ -12,6 +13,7 @@ import { invoices } from '../../../stores/invoices';
 import { flushCollections } from '../../../stores/savedCollections';
 import { filtersWith, searchCodes, titleOf } from '../../../utils/library/filters';
 import { folderNameProblem } from '../../../utils/library/names';
+import { escapeValue } from '../../../utils/payloads/taggedFields';
 import { createSearch } from '../../../utils/search';
 import { freshStart } from '../../support/freshStart';
 
@@ -85,6 +87,19 @@ test('Wi-Fi passwords and ciphertext are in no title and no search', () => {
   expect(secrets.map(titleOf).join()).not.toContain('flatwhite');
   expect(found('flatwhite')).toEqual([]);
   expect(found('corner')).toHaveLength(1);
+});
+
+test('a network is found by its name and never by its password, whatever they hold', () => {
+  const awkward = fc.string({ unit: fc.constantFrom(...'S:;\\,P'), maxLength: 6 });
+  fc.assert(
+    fc.property(awkward, awkward, fc.boolean(), (inName, inPassword, isNameFirst) => {
+      const fields = [`S:${escapeValue(`net${inName}`)}`, `P:${escapeValue(`${inPassword}hush`)}`];
+      const payload = `WIFI:${(isNameFirst ? fields : fields.reverse()).join(';')};T:WPA;;`;
+      const network = [{ format: 'qr', contentType: 'wifi', payload }];
+      expect(searchCodes(network, `net${inName}`)).toHaveLength(1);
+      expect(searchCodes(network, 'hush')).toHaveLength(0);
+    }),
+  );
 });
 
 test('straight and curly quotes find each other', () => {
