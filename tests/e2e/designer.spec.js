@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from './support/app';
-import { measureDrag, openCrowdedDesign } from './support/crowdedDesign';
+import { measureDrag, openCrowdedDesign, watchLayerRenders } from './support/crowdedDesign';
 import {
   addSticker,
   boxOf,
@@ -256,6 +256,7 @@ test.describe('on a touch screen', () => {
 });
 
 test('dragging one of 100 layers renders no other', async ({ app, page }) => {
+  await page.addInitScript(watchLayerRenders);
   await openCrowdedDesign(page, 100);
   expect((await measureDrag(page)).rendered).toEqual(['code']);
   await expect(app.button('Undo')).toBeEnabled();

@@ -3,7 +3,7 @@ import { crowdedCanvas } from '../../support/sampleCanvases';
 const DRAG_FRAMES = 60;
 
 /** Runs in the page. React reports each commit to this hook, in production builds too. */
-function watchLayerRenders() {
+export function watchLayerRenders() {
   const PERFORMED_WORK = 1;
   window.renderedLayers = new Set();
   function visit(fiber) {
@@ -44,7 +44,6 @@ export async function openCrowdedDesign(page, count) {
     animated: false,
     ...dates,
   };
-  await page.addInitScript(watchLayerRenders);
   await page.goto('/designer');
   await page.getByRole('heading', { name: 'New design' }).waitFor();
   await page.evaluate(store, {
@@ -55,15 +54,19 @@ export async function openCrowdedDesign(page, count) {
   await page.getByLabel('Scan check: Scans').waitFor({ timeout: 60_000 });
 }
 
-/** Drags the code, and gives the ids of the layers that rendered and the script time of a frame. */
-export async function measureDrag(page) {
+/** Gives a function that reads how many milliseconds of script the page has run. */
+export async function scriptClock(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Performance.enable', { timeDomain: 'threadTicks' });
-  async function scriptMs() {
+  return async () => {
     const { metrics } = await session.send('Performance.getMetrics');
     return 1000 * metrics.find(({ name }) => name === 'ScriptDuration').value;
-  }
+  };
+}
 
+/** Drags the code. Gives the script time of a frame, and what `watchLayerRenders` saw render. */
+export async function measureDrag(page) {
+  const scriptMs = await scriptClock(page);
   const { x, y, width, height } = await page.getByTestId('canvas').boundingBox();
   const [startX, startY] = [x + width / 2, y + height / 2];
   await page.mouse.move(startX, startY);
