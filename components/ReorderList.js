@@ -29,7 +29,8 @@ function ReorderRow({ label, onMoveUp, children }) {
 
 /**
  * Rows that are reordered by their handle, or by a button for those who can't drag. `onChange` gets
- * the whole new list. `renderItem(item, index)` fills a horizontal row; items need an `id`.
+ * the whole new list. `renderItem(item, index)` fills a horizontal row; items need an `id`. A smaller
+ * `windowSize` mounts fewer rows, but a row dragged further than half of it is unmounted on the way.
  */
 export default function ReorderList({
   data,
@@ -39,6 +40,7 @@ export default function ReorderList({
   header,
   footer,
   empty,
+  windowSize,
 }) {
   const move = (from, to) => onChange(reorderItems(data, from, to));
   return (
@@ -58,6 +60,7 @@ export default function ReorderList({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
+      windowSize={windowSize}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />
