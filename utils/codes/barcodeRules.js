@@ -1,17 +1,23 @@
 import { MAX_LINEAR_LENGTH } from '../../constants/codes';
+import { revealHidden, withoutHidden } from '../payloads/links';
 import { checkDigit, expandUpcE } from './gtin';
 
 // Each rule takes what was typed and the format's name, and returns `{ value }` or `{ error }`.
 
-const CHARACTER_NAMES = { ' ': 'a space', '\n': 'a line break', '\t': 'a tab' };
+const CHARACTER_NAMES = {
+  ' ': 'a space',
+  '\u00A0': 'a no-break space',
+  '\n': 'a line break',
+  '\t': 'a tab',
+};
 
 /** The first character that `allowed` does not match, named for a message. */
 function firstStray(text, allowed) {
   const stray = [...text].find((character) => !allowed.test(character));
-  return stray && (CHARACTER_NAMES[stray] ?? `“${stray}”`);
+  return stray && (CHARACTER_NAMES[stray] ?? `“${revealHidden(stray)}”`);
 }
 
-const withoutSeparators = (typed) => typed.replace(/[\s\u2010-\u2015-]/g, '');
+const withoutSeparators = (typed) => withoutHidden(typed).replace(/[\s\u2010-\u2015-]/g, '');
 
 function digitsError(text, label) {
   const stray = firstStray(text, /\d/);
@@ -72,11 +78,12 @@ export function code39Rule(typed, label) {
 }
 
 export function itfRule(typed, label) {
-  const notDigits = digitsError(typed, label);
+  const digits = withoutSeparators(typed);
+  const notDigits = digitsError(digits || typed, label);
   if (notDigits) return notDigits;
-  if (typed.length % 2 === 0) return withinLinearLimit(typed, label);
+  if (digits.length % 2 === 0) return withinLinearLimit(digits, label);
   return {
-    error: `${label} needs an even number of digits. This has ${typed.length}: add a leading 0.`,
+    error: `${label} needs an even number of digits. This has ${digits.length}: add a leading 0.`,
   };
 }
 

@@ -8,6 +8,9 @@ const SPACE_OR_CONTROL = /[\s\u0000-\u001F\u007F]/;
 
 const HIDDEN_CHARACTERS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069]/g;
 
+/** Copied numbers and addresses often come wrapped in invisible direction marks. */
+export const withoutHidden = (text) => text.replace(HIDDEN_CHARACTERS, '');
+
 /** Text with the invisible characters that can reorder it spelt out, as in `[U+202E]`. */
 export const revealHidden = (text) =>
   text.replace(

@@ -24,7 +24,7 @@ export const passphraseSchema = z
   .string()
   .refine(
     (passphrase) => [...passphrase.normalize('NFC')].length >= MIN_PASSPHRASE_LENGTH,
-    `Use at least ${MIN_PASSPHRASE_LENGTH} characters`,
+    `A passphrase needs at least ${MIN_PASSPHRASE_LENGTH} characters`,
   );
 
 export const passphraseBytes = (passphrase) => utf8Bytes(passphrase.normalize('NFC'));

@@ -17,6 +17,8 @@ test.each([
   ['codabar', 'B2468D', 'B2468D'],
   ['codabar', '2468', 'A2468A'],
   ['itf', '001234', '001234'],
+  ['itf', '1 54 00141 28876 3', '15400141288763'],
+  ['ean13', '\u200E400638133393', '4006381333931'],
 ])('%s takes %j as %j', (format, typed, value) => {
   expect(checkBarcode(format, typed)).toEqual({ value });
 });
@@ -39,7 +41,9 @@ test.each([
   ['code93', 'tea 🍵', 'Remove “🍵”'],
   ['code128', 'x'.repeat(121), 'up to 120'],
   ['itf', '12345', 'even number'],
-  ['itf', '12 345', 'Remove a space'],
+  ['itf', '12 345', 'This has 5'],
+  ['itf', ' ', 'Remove a space'],
+  ['code128', 'A\u200BB', 'Remove “[U+200B]”'],
   ['codabar', 'A2468', 'both ends'],
   ['codabar', 'a2468b', 'Remove “a”'],
   ['codabar', 'A24B68C', 'Remove “B”'],

@@ -84,7 +84,7 @@ describe.each([
   });
 
   test.each(['12345', '🍵🍵🍵', 'e\u0301e\u0301e\u0301'])('refuses the passphrase %s', (short) =>
-    expect(encrypt('text', short)).rejects.toThrow('Use at least 6 characters'),
+    expect(encrypt('text', short)).rejects.toThrow('needs at least 6 characters'),
   );
 
   test.each(['', 'not base64!', Buffer.alloc(43).toString('base64'), 'A'.repeat(61)])(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { percentEncode, queryValue, splitOnce } from '../escapes';
-import { trimmedText } from '../inputRules';
+import { pastedText, trimmedText } from '../inputRules';
 
 const DEGREES = String.raw`\s*([+-]?(?:\d+(?:\.\d*)?|\.\d+))\s*`;
 const GEO_LINK = new RegExp(`^geo:${DEGREES},${DEGREES}(?:,${DEGREES})?(?:;[^?]*)?$`, 'i');
@@ -14,13 +14,25 @@ const positionOf = ({ lat, lng }) => `${plainDegrees(lat)},${plainDegrees(lng)}`
 // Android writes a search as geo:0,0?q=words, where 0,0 stands for no position.
 const isSearch = ({ lat, lng, place }) => Boolean(place) && lat === 0 && lng === 0;
 
-const degreesUpTo = (limit, name) => {
+/** Decimal degrees, signed or followed by one of the two compass letters in `sides`. */
+const degreesUpTo = (limit, name, sides) => {
   const message = `Enter a ${name} from -${limit} to ${limit}`;
-  return trimmedText
-    .regex(/^[+\-−]?(\d+([.,]\d*)?|[.,]\d+)$/, message)
-    .transform((typed) => Number(typed.replace(',', '.').replace('−', '-')))
+  const number = String.raw`(\d+([.,]\d*)?|[.,]\d+)°?`;
+  function toDegrees(typed) {
+    const size = parseFloat(typed.replace(/^[+\-−]/, '').replace(',', '.'));
+    return /^[-−]|[SW]$/i.test(typed) ? -size : size;
+  }
+  return pastedText
+    .regex(new RegExp(`^([+\\-−]?${number}|${number} ?[${sides}])$`, 'i'), message)
+    .transform(toDegrees)
     .refine((degrees) => Math.abs(degrees) <= limit, message);
 };
+
+/** Maps copy a position as one text, `48.8584, 2.2945`, which is pasted into the first field. */
+function withPairSplit(fields) {
+  const [, lat, lng] = /^([^,]*\.[^,]*),([^,]*\.[^,]*)$/.exec(fields.lat) ?? [];
+  return lat && !fields.lng.trim() ? { ...fields, lat, lng } : fields;
+}
 
 function geoLink(fields) {
   const position = positionOf(fields);
@@ -53,11 +65,14 @@ export const geo = {
     return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && { lat, lng, place };
   },
   write: geoLink,
-  schema: z.object({
-    lat: degreesUpTo(90, 'latitude'),
-    lng: degreesUpTo(180, 'longitude'),
-    place: trimmedText,
-  }),
+  schema: z.preprocess(
+    withPairSplit,
+    z.object({
+      lat: degreesUpTo(90, 'latitude', 'NS'),
+      lng: degreesUpTo(180, 'longitude', 'EW'),
+      place: trimmedText,
+    }),
+  ),
   emptyFields: { lat: '', lng: '', place: '' },
   toForm: ({ lat, lng }) => ({ lat: plainDegrees(lat), lng: plainDegrees(lng) }),
   formFields: () => [

@@ -1,11 +1,22 @@
 import { z } from 'zod';
-import { trimmedText } from '../inputRules';
+import { pastedText } from '../inputRules';
 import { hostOf, linkWarnings, openableLink, withScheme } from '../links';
 
-export const optionalWebAddress = trimmedText
+// Without a scheme, only a dot or a port tells a site from a word, and an @ means an email address.
+const SITE_FIRST = /^[^/?#@]+[.:][^/?#@.:]+(?:[/?#]|$)/;
+const HOST_NAME = /^(?!\.|.*\.\.)[\w.\u0080-\uFFFF-]+$|^\[/;
+
+function isWebAddress(typed) {
+  const link = withScheme(typed);
+  const host = hostOf(link) ?? '';
+  const isSite = HOST_NAME.test(host) && !/^https?$/.test(host);
+  return isSite && (link === typed || SITE_FIRST.test(typed));
+}
+
+export const optionalWebAddress = pastedText
   .refine((text) => !/\s/.test(text), 'A link has no spaces. Write a space as %20')
-  .transform(withScheme)
-  .refine((text) => !text || hostOf(text), 'Use a web address like example.com/menu');
+  .refine((text) => !text || isWebAddress(text), 'Use a web address like example.com/menu')
+  .transform(withScheme);
 
 export const openLinkAction = (url, label) => ({
   label,
