@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { hapticSuccess } from '../../stores/haptics';
-import { showError, useOverlays } from '../../stores/overlays';
+import { showError, useIsCovered } from '../../stores/overlays';
 import { codeFromCameraEvent } from '../../utils/scanning/cameraEvents';
 import { createScanGate } from '../../utils/scanning/scanGate';
 
 /** A handler for the camera's events that never changes, since browsers keep the first one given. */
 export function useScanGate({ isListening, onCode, onRepeat }) {
   const [gate] = useState(createScanGate);
-  const isCovered = useOverlays(({ dialogs, busy }) => dialogs.length > 0 || Boolean(busy));
+  const isCovered = useIsCovered();
   const isOpen = isListening && !isCovered;
   const latest = useRef(null);
 
@@ -28,8 +28,9 @@ export function useScanGate({ isListening, onCode, onRepeat }) {
       try {
         if (verdict === 'repeat') await latest.current.onRepeat?.(code);
         if (verdict !== 'scan') return;
-        hapticSuccess();
-        await latest.current.onCode(code);
+        const handling = latest.current.onCode(code);
+        if (handling !== false) hapticSuccess();
+        await handling;
       } catch (error) {
         showError(error);
       }

@@ -1,5 +1,6 @@
 import { codePng, deskWith } from '../support/codePictures';
 import { test, expect } from './support/app';
+import { storedText } from './support/editors';
 
 const LINK = 'https://example.com/menu?table=4';
 const EAN = '4006381333931';
@@ -57,13 +58,7 @@ test('acceptance check 5: an encrypted QR refuses a wrong passphrase and opens w
 
   await app.tap('Save to Library');
   await expect(app.text('Saved to Library')).toBeVisible();
-  const stored = await page.evaluate(async () => {
-    const done = (request) =>
-      new Promise((give) => (request.onsuccess = () => give(request.result)));
-    const database = await done(indexedDB.open('qr-code-pdf-tool'));
-    const blobs = await done(database.transaction('files').objectStore('files').getAll());
-    return (await Promise.all(blobs.map((blob) => blob.text()))).join();
-  });
+  const stored = await storedText(page);
   expect(stored).toContain('QE1:');
   expect(stored).not.toMatch(/Locker 14|secret1|wrong1/);
 
@@ -104,6 +99,12 @@ test('a live scan opens its result once, frees the camera, and opens no link una
   await app.tap('Close');
   await expect(app.text('Already scanned')).toBeVisible();
   await expect(app.heading('Scan Result')).toHaveCount(0);
+});
+
+test('the camera reads Code 39 as it is written, not as its extended form', async ({ app }) => {
+  await app.showCamera(await codePng('code39', 'A+B/C', { scale: 2 }));
+  await app.open();
+  await expect(app.text('A+B/C')).toBeVisible();
 });
 
 test('keep scanning counts each code once, and lists and saves them', async ({ app, page }) => {
@@ -152,7 +153,7 @@ test('an image with no code says so, and a closer look finds a code that was too
     { input: await codePng('qr', 'Large', { scale: 8 }), left: 40, top: 20 },
     { input: await codePng('qr', 'Tiny', { scale: 1 }), left: 2000, top: 300 },
   ]);
-  await app.pick('Choose another image', await asFile(desk.png().toBuffer()));
+  await app.pick('Change image', await asFile(desk.png().toBuffer()));
   await expect(app.heading('Scan Result')).toBeVisible({ timeout: 60_000 });
   await app.tap('Look for more codes');
   await expect(app.heading('2 codes found')).toBeVisible({ timeout: 60_000 });

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { expect } from './app';
 
 export async function openEditor(app, kind) {
@@ -26,3 +27,22 @@ export async function exportFile(app, format) {
   await expect(app.heading('Export')).toBeHidden();
   return file;
 }
+
+export const zbarReads = ({ path }) =>
+  execFileSync('zbarimg', ['--nodbus', '-q', '--raw', path], { encoding: 'utf8' }).slice(0, -1);
+
+/** Everything that the browser keeps for the app, as text. */
+export const storedText = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await resultOf(indexedDB.open('qr-code-pdf-tool'));
+    const files = () => database.transaction('files').objectStore('files');
+    const [names, blobs] = await Promise.all(
+      [files().getAllKeys(), files().getAll()].map(resultOf),
+    );
+    const texts = await Promise.all(blobs.map((blob) => blob.text()));
+    const visited = window.navigation.entries().map(({ url }) => url);
+    const rest = JSON.stringify([localStorage, sessionStorage, history.state, document.cookie]);
+    return [...names, ...texts, ...visited, rest].join('\n');
+  });
