@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { SWATCHES } from '../constants/swatches';
 import { useTheme } from '../contexts/theme';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import { palette } from '../stores/palette';
 import { BLACK, inkOn } from '../utils/colors/colors';
 import AppText from './AppText';
@@ -10,20 +11,42 @@ import SwatchStrip from './colors/SwatchStrip';
 import Icon from './Icon';
 import Labelled from './Labelled';
 
-/** Each colour once, as `[hex, name]`. */
+const NONE = [];
+
+/** The name of each colour by its hex, in the order shown. */
 function choicesOf(suggested, saved) {
-  const hexes = [...suggested, ...saved.map(({ hex }) => hex), ...Object.keys(SWATCHES)];
-  const nameOf = (hex) => saved.find((color) => color.hex === hex)?.label || SWATCHES[hex] || hex;
-  return [...new Set(hexes.map((hex) => hex.toUpperCase()))].map((hex) => [hex, nameOf(hex)]);
+  const labels = new Map(saved.map(({ hex, label }) => [hex.toUpperCase(), label]));
+  const hexes = [
+    ...suggested.map((hex) => hex.toUpperCase()),
+    ...labels.keys(),
+    ...Object.keys(SWATCHES),
+  ];
+  return new Map(hexes.map((hex) => [hex, labels.get(hex) || SWATCHES[hex] || hex]));
 }
 
-/** A `#RRGGBB` colour: a custom one, one that is `suggested`, one of the palette, or a swatch. */
-export default function ColorField({ label, value, hint, suggested = [], onChange }) {
+const Choice = memo(function Choice({ hex, name, selected, onChoose }) {
+  return <Swatch label={name} color={hex} selected={selected} onPress={() => onChoose(hex)} />;
+});
+
+const CustomChoice = memo(function CustomChoice({ hex, onMix }) {
   const { colors } = useTheme();
+  return (
+    <Swatch
+      label="Custom colour"
+      color={hex ?? colors.field}
+      selected={Boolean(hex)}
+      onPress={() => onMix(true)}
+    >
+      <Icon name="color-palette-outline" color={hex ? inkOn(hex) : colors.accent} />
+    </Swatch>
+  );
+});
+
+const Field = memo(function Field({ label, value, hint, suggested = NONE, onChange }) {
   const [isMixing, setMixing] = useState(false);
+  const saved = palette.useAll();
+  const choices = useMemo(() => choicesOf(suggested, saved), [suggested, saved]);
   const current = value?.toUpperCase();
-  const choices = choicesOf(suggested, palette.useAll());
-  const isCustom = Boolean(current) && !choices.some(([hex]) => hex === current);
 
   const shown = (
     <AppText variant="caption" tone="muted" mono>
@@ -33,22 +56,9 @@ export default function ColorField({ label, value, hint, suggested = [], onChang
   return (
     <Labelled label={label} aside={shown} hint={hint}>
       <SwatchStrip label={label}>
-        <Swatch
-          label="Custom colour"
-          color={isCustom ? current : colors.field}
-          selected={isCustom}
-          onPress={() => setMixing(true)}
-        >
-          <Icon name="color-palette-outline" color={isCustom ? inkOn(current) : colors.accent} />
-        </Swatch>
-        {choices.map(([hex, name]) => (
-          <Swatch
-            key={hex}
-            label={name}
-            color={hex}
-            selected={hex === current}
-            onPress={() => onChange(hex)}
-          />
+        <CustomChoice hex={choices.has(current) ? undefined : current} onMix={setMixing} />
+        {[...choices].map(([hex, name]) => (
+          <Choice key={hex} hex={hex} name={name} selected={hex === current} onChoose={onChange} />
         ))}
       </SwatchStrip>
       {isMixing ? (
@@ -64,4 +74,9 @@ export default function ColorField({ label, value, hint, suggested = [], onChang
       ) : null}
     </Labelled>
   );
+});
+
+/** A `#RRGGBB` colour: a custom one, one that is `suggested`, one of the palette, or a swatch. */
+export default function ColorField({ onChange, ...props }) {
+  return <Field {...props} onChange={useSteadyHandler(onChange)} />;
 }

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/layout';
 import { GRADIENTS, GRADIENT_ANGLE } from '../constants/swatches';
+import { useSteadyHandler } from '../hooks/useSteadyHandler';
 import ColorField from './ColorField';
 import Swatch from './colors/Swatch';
 import SwatchStrip from './colors/SwatchStrip';
@@ -13,6 +14,7 @@ const KINDS = [
   { value: false, label: 'Solid' },
   { value: true, label: 'Gradient' },
 ];
+const KindSwitch = memo(Segmented);
 const FIRST = { from: GRADIENTS[0].from, to: GRADIENTS[0].to, angle: GRADIENT_ANGLE.initial };
 const DIAGONAL = { start: [0, 0], end: [1, 1] };
 
@@ -24,14 +26,14 @@ export default function GradientField({ label, value, onChange, children }) {
   const lastGradient = useRef(FIRST);
   const change = (part) => onChange({ ...value, ...part });
 
-  function switchKind(isGradient) {
+  const switchKind = useSteadyHandler((isGradient) => {
     if (value) lastGradient.current = value;
     onChange(isGradient ? lastGradient.current : null);
-  }
+  });
 
   return (
     <View style={styles.field}>
-      <Segmented label={label} options={KINDS} value={Boolean(value)} onChange={switchKind} />
+      <KindSwitch label={label} options={KINDS} value={Boolean(value)} onChange={switchKind} />
       {value ? (
         <>
           <SwatchStrip label="Ready-made gradients">

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/layout';
+import { decrypt } from '../services/cipher/cipher';
 import { CONTENT_TYPES, parsePayload } from '../utils/payloads/contentTypes';
 import { DAMAGED_MESSAGE } from '../utils/payloads/sealed';
 import Badge from './Badge';
@@ -24,7 +25,10 @@ function Locked({ payload, isDamaged, onDecrypted }) {
           message="Part of it is missing or changed, so no passphrase can open it."
         />
       ) : (
-        <PassphraseForm payload={payload} onDecrypted={onDecrypted} />
+        <PassphraseForm
+          title="Decrypt"
+          onSubmit={async (typed) => onDecrypted(await decrypt(payload, typed))}
+        />
       )}
     </>
   );

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { saveCode } from '../stores/codeActions';
 import { codes } from '../stores/codes';
+import { showInLibrary } from '../stores/libraryView';
 import { showToast } from '../stores/overlays';
 import { useGoBack } from './useGoBack';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -17,9 +18,12 @@ export function useSaveCode(editedId, hasChanges) {
   // Trying again after a failed write must not add a second code.
   const savedId = useRef(editedId);
 
-  const toLibrary = () => (editedId ? goBack() : router.dismissTo('/library'));
+  function toLibrary() {
+    showInLibrary();
+    router.dismissTo('/library');
+  }
 
-  return async (code, leave = toLibrary) => {
+  return async (code, leave = editedId ? () => goBack() : toLibrary) => {
     savedId.current = saveCode({ ...code, id: savedId.current }).id;
     await codes.flush();
     showToast('Saved to the Library');

@@ -1,18 +1,19 @@
+import { memo } from 'react';
 import ColorField from '../ColorField';
 import SwitchRow from '../SwitchRow';
 
 /** A code's background colour, or none. `onChange` takes the changed part of the style. */
-export default function BackgroundFields({ style, onChange }) {
+export default memo(function BackgroundFields({ bg, transparentBg, onChange }) {
   return (
     <>
-      {style.transparentBg ? null : (
-        <ColorField label="Background" value={style.bg} onChange={(bg) => onChange({ bg })} />
+      {transparentBg ? null : (
+        <ColorField label="Background" value={bg} onChange={(hex) => onChange({ bg: hex })} />
       )}
       <SwitchRow
         title="Transparent background"
-        value={style.transparentBg}
-        onChange={(transparentBg) => onChange({ transparentBg })}
+        value={transparentBg}
+        onChange={(isOn) => onChange({ transparentBg: isOn })}
       />
     </>
   );
-}
+});

@@ -1,20 +1,11 @@
-import { confirm } from '../../stores/overlays';
+import { confirmDiscard } from '../../hooks/useLeaveGuard';
 import Button from '../Button';
 import Sheet from '../Sheet';
 
 /** A tall sheet that ends in Done, and asks before it is closed with changes. */
 export default function DraftSheet({ hasChanges, canFinish, onFinish, onClose, ...props }) {
   async function close() {
-    const canClose =
-      !hasChanges ||
-      (await confirm({
-        title: 'Discard changes?',
-        message: 'The code stays as it was.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        destructive: true,
-      }));
-    if (canClose) onClose();
+    if (!hasChanges || (await confirmDiscard('The code stays as it was.'))) onClose();
   }
 
   const done = <Button grow title="Done" disabled={!canFinish} onPress={onFinish} />;

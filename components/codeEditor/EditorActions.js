@@ -1,17 +1,27 @@
+import { memo } from 'react';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 import Button from '../Button';
+
+const Action = memo(Button);
 
 export default function EditorActions({ disabled, onExport, onSave }) {
   return (
     <>
-      <Button
+      <Action
         grow
         variant="tinted"
         icon="share-outline"
         title="Export"
         disabled={disabled}
-        onPress={onExport}
+        onPress={useSteadyHandler(onExport)}
       />
-      <Button grow icon="checkmark" title="Save" disabled={disabled} onPress={onSave} />
+      <Action
+        grow
+        icon="checkmark"
+        title="Save"
+        disabled={disabled}
+        onPress={useSteadyHandler(onSave)}
+      />
     </>
   );
 }

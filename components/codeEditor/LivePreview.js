@@ -27,12 +27,14 @@ export default function LivePreview({ preview, isWide, action, children }) {
   const { colors } = useTheme();
   const window = useWindowDimensions();
   const isTyping = useKeyboardOpen();
-  const verdict = useScanCheck(preview.scene);
+  const { scene, error, isFaded } = preview;
+  const picture = { scene, error, isFaded };
+  const verdict = useScanCheck(scene);
   const [isEnlarged, setEnlarged] = useState(false);
 
   const width = Math.min(window.width, MAX_PAGE_WIDTH) - 2 * SPACE.lg;
   const size = pictureSize({ width, height: window.height }, { isWide, isTyping });
-  const tallness = preview.scene ? preview.scene.height / preview.scene.width : 1;
+  const tallness = scene ? scene.height / scene.width : 1;
   const isStacked = isWide && !isTyping;
   const maxLines = isStacked ? 2 : Math.floor(size.height / STATUS_LINE) - 1;
 
@@ -40,7 +42,7 @@ export default function LivePreview({ preview, isWide, action, children }) {
     <View style={[styles.strip, { backgroundColor: colors.card, borderColor: colors.border }]}>
       <View style={isStacked ? styles.stacked : styles.beside}>
         <Tappable label="Enlarge the preview" onPress={() => setEnlarged(true)}>
-          <PreviewPicture preview={preview} {...size} />
+          <PreviewPicture {...picture} {...size} />
         </Tappable>
         <View style={isStacked ? styles.statusBelow : styles.statusBeside}>
           <ScanStatus
@@ -55,7 +57,7 @@ export default function LivePreview({ preview, isWide, action, children }) {
       {isTyping ? null : children}
       <Sheet visible={isEnlarged} title="Preview" onClose={() => setEnlarged(false)}>
         <PreviewPicture
-          preview={preview}
+          {...picture}
           width={width}
           height={Math.min(width * tallness, window.height * 0.55)}
         />

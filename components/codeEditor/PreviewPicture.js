@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
@@ -11,8 +11,7 @@ const onChequers = (scene) =>
   scene.nodes[0]?.isBackground ? scene : { ...scene, nodes: [...chequers(scene), ...scene.nodes] };
 
 /** A preview's scene, on chequers if it is transparent, fitted to a box. A sample is faded. */
-export default function PreviewPicture({ preview, width, height }) {
-  const { scene, error, isFaded } = preview;
+export default memo(function PreviewPicture({ scene, error, isFaded, width, height }) {
   const { colors } = useTheme();
   const shown = useMemo(() => scene && onChequers(scene), [scene]);
   const scale = scene && Math.min(width / scene.width, height / scene.height);
@@ -28,7 +27,7 @@ export default function PreviewPicture({ preview, width, height }) {
       {error ? <Icon name="close-circle-outline" size={32} tone="muted" /> : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip },

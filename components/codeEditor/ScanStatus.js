@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
 import AppText from '../AppText';
@@ -27,9 +28,7 @@ function statusOf({ preview: { error, fault, isSample, summary }, verdict }) {
     : { title: 'Checking…', icon: 'scan-outline', tone: 'muted', lines: [summary] };
 }
 
-/** The scan check's verdict on a preview, over the causes or, with none, what the code holds. */
-export default function ScanStatus({ preview, verdict, maxLines, centered }) {
-  const { title, icon, tone, lines } = statusOf({ preview, verdict });
+const Status = memo(function Status({ title, icon, tone, text, maxLines, centered }) {
   return (
     <View role="status" style={[styles.status, centered && styles.centered]}>
       <Inline gap={6}>
@@ -39,10 +38,16 @@ export default function ScanStatus({ preview, verdict, maxLines, centered }) {
         </AppText>
       </Inline>
       <AppText variant="caption" tone="muted" numberOfLines={maxLines} centered={centered}>
-        {lines.join('\n')}
+        {text}
       </AppText>
     </View>
   );
+});
+
+/** The scan check's verdict on a preview, over the causes or, with none, what the code holds. */
+export default function ScanStatus({ preview, verdict, ...layout }) {
+  const { lines, ...status } = statusOf({ preview, verdict });
+  return <Status {...status} text={lines.join('\n')} {...layout} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { decrypt } from '../../services/cipher/cipher';
 import Button from '../Button';
 import TextField from '../TextField';
 
-/** The passphrase and any failed attempt live only in this form's state. */
-export default function PassphraseForm({ payload, onDecrypted }) {
+/**
+ * Gives a typed passphrase to `onSubmit`, and shows why if that fails. The passphrase and any failed
+ * attempt live only in this form's state.
+ */
+export default function PassphraseForm({ title, variant, onSubmit }) {
   const [passphrase, setPassphrase] = useState('');
   const [error, setError] = useState(null);
   const [isWorking, setWorking] = useState(false);
@@ -14,7 +16,7 @@ export default function PassphraseForm({ payload, onDecrypted }) {
     if (!passphrase) return setError('Enter the passphrase');
     setWorking(true);
     try {
-      onDecrypted(await decrypt(payload, passphrase));
+      await onSubmit(passphrase);
       Keyboard.dismiss();
     } catch (failure) {
       setError(failure.message);
@@ -38,7 +40,13 @@ export default function PassphraseForm({ payload, onDecrypted }) {
         onChangeText={edit}
         onSubmitEditing={submit}
       />
-      <Button title="Decrypt" icon="lock-open-outline" disabled={isWorking} onPress={submit} />
+      <Button
+        title={title}
+        variant={variant}
+        icon="lock-open-outline"
+        disabled={isWorking}
+        onPress={submit}
+      />
     </>
   );
 }

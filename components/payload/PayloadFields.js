@@ -9,6 +9,10 @@ import IconButton from '../IconButton';
 import Inline from '../Inline';
 import PayloadText from './PayloadText';
 
+const LONGEST_HEADLINE = 80;
+
+const leadVariant = (text) => (text.length > LONGEST_HEADLINE ? 'body' : 'cardTitle');
+
 function Field({ label, trailing, ...text }) {
   return (
     <Inline>
@@ -29,7 +33,7 @@ export default function PayloadFields({ payload, content }) {
   const [isRevealed, setRevealed] = useState(false);
   const { details, conceal } = CONTENT_TYPES[content.type];
   const fields = details(content).filter(({ value }) => value);
-  if (fields.length === 0) return <PayloadText text={payload} variant="cardTitle" />;
+  if (fields.length === 0) return <PayloadText text={payload} variant={leadVariant(payload)} />;
 
   const eye = (
     <IconButton
@@ -48,7 +52,7 @@ export default function PayloadFields({ payload, content }) {
             key={index}
             label={label}
             text={isSecret && !isRevealed ? PASSWORD_MASK : value}
-            variant={index === 0 ? 'cardTitle' : 'body'}
+            variant={index === 0 ? leadVariant(value) : 'body'}
             trailing={isSecret ? eye : null}
           />
         ))}
@@ -57,7 +61,7 @@ export default function PayloadFields({ payload, content }) {
         <Field
           label="Raw text"
           text={conceal && !isRevealed ? conceal(payload) : payload}
-          limit={content.type === 'contact' ? 60 : 240}
+          limit={content.type === 'contact' ? 60 : 110}
           variant="caption"
           mono
         />

@@ -4,8 +4,7 @@ import Page from '../../components/Page';
 import { useEditedCode } from '../../hooks/useEditedCode';
 import { useOpenExport } from '../../hooks/useOpenExport';
 import { useSaveCode } from '../../hooks/useSaveCode';
-import { codeSubject } from '../../utils/codes/codeSubject';
-import { titleOf } from '../../utils/library/filters';
+import { subjectOfCode } from '../../stores/subjectOfCode';
 import BarcodeForm from './BarcodeForm';
 import { useBarcodeDraft } from './useBarcodeDraft';
 
@@ -23,7 +22,7 @@ export default function BarcodeEditorScreen() {
       footer={
         <EditorActions
           disabled={!code}
-          onExport={() => openExport(codeSubject(titleOf({ ...edited, ...code }), code))}
+          onExport={async () => openExport(await subjectOfCode({ ...edited, ...code }))}
           onSave={() => save(code)}
         />
       }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Card from '../../components/Card';
 import BackgroundFields from '../../components/codeEditor/BackgroundFields';
 import ColorField from '../../components/ColorField';
@@ -12,10 +12,16 @@ import FormatField from './FormatField';
 
 const NO_CAPTION = `Printed only for up to ${MAX_MATRIX_CAPTION} unaccented Latin characters`;
 
+// iOS's usual keyboard curls quotes, which a one-dimensional barcode cannot hold.
+function keyboardFor({ isNumeric, isLinear }) {
+  if (isNumeric) return 'number-pad';
+  return isLinear && Platform.OS === 'ios' ? 'ascii-capable' : 'default';
+}
+
 /** The fields of a draft from `useBarcodeDraft`. */
 export default function BarcodeForm({ draft }) {
   const { control, format, typed, value, style, changeStyle, preview } = draft;
-  const { hint, example, isLinear, isNumeric, isUppercase } = CODE_FORMATS[format];
+  const { hint, example, isLinear, isUppercase } = CODE_FORMATS[format];
   return (
     <>
       <Card style={styles.content}>
@@ -27,7 +33,7 @@ export default function BarcodeForm({ draft }) {
           placeholder={example}
           hint={value && value !== typed ? `Encoded in full as ${value}` : hint}
           multiline={!isLinear}
-          keyboardType={isNumeric ? 'number-pad' : 'default'}
+          keyboardType={keyboardFor(CODE_FORMATS[format])}
           autoCapitalize={isUppercase ? 'characters' : 'none'}
           autoCorrect={false}
           {...(value && preview.error && { error: preview.error.message })}
@@ -35,7 +41,11 @@ export default function BarcodeForm({ draft }) {
       </Card>
       <Card icon="color-palette-outline" title="Style">
         <ColorField label="Bar colour" value={style.fg} onChange={(fg) => changeStyle({ fg })} />
-        <BackgroundFields style={style} onChange={changeStyle} />
+        <BackgroundFields
+          bg={style.bg}
+          transparentBg={style.transparentBg}
+          onChange={changeStyle}
+        />
         <SwitchRow
           title="Show the value as text"
           description={hasCaption(format, typed) ? undefined : NO_CAPTION}

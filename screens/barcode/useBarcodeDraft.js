@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useCallback, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useCodeStyle } from '../../hooks/useCodeStyle';
 import { useLoaded } from '../../hooks/useLoaded';
 import { codeScene } from '../../utils/codes/codeScene';
 import { BARCODE_FORMATS, CODE_FORMATS, checkBarcode } from '../../utils/codes/formats';
-import { DEFAULT_STYLE } from '../../utils/records/codeItem';
 
 const schema = z
   .object({ format: z.enum(BARCODE_FORMATS), typed: z.string() })
@@ -19,11 +19,10 @@ export function useBarcodeDraft(initial) {
   const [start] = useState({
     format: initial.format ?? BARCODE_FORMATS[0],
     typed: initial.payload ?? '',
-    style: { ...DEFAULT_STYLE, ...initial.style },
   });
-  const [style, setStyle] = useState(start.style);
+  const { style, changeStyle, isRestyled } = useCodeStyle(initial.style);
   const { control, getValues, setValue, trigger, clearErrors } = useForm({
-    defaultValues: { format: start.format, typed: start.typed },
+    defaultValues: start,
     resolver: zodResolver(schema),
     mode: 'onChange',
   });
@@ -47,9 +46,9 @@ export function useBarcodeDraft(initial) {
     value,
     style,
     changeFormat: (next) => setValue('format', next),
-    changeStyle: (part) => setStyle((current) => ({ ...current, ...part })),
+    changeStyle,
     code: value && scene ? { format, payload: value, style } : undefined,
-    hasChanges: hasNewContent || JSON.stringify(style) !== JSON.stringify(start.style),
+    hasChanges: hasNewContent || isRestyled,
     preview: { scene, error, isSample: !value, isFaded: !value, summary: value },
   };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ColorSheet from '../../components/colors/ColorSheet';
@@ -25,7 +25,7 @@ async function rename({ id, hex, label }) {
   if (typed !== null) palette.update(id, { label: typed || null });
 }
 
-function PaletteRow({ color }) {
+const PaletteRow = memo(function PaletteRow({ color }) {
   const { id, hex, label } = color;
   const name = label || hex;
   const actions = [
@@ -54,9 +54,10 @@ function PaletteRow({ color }) {
       }
     />
   );
-}
+});
 
-export default function PaletteCard() {
+// It stays as it is while the loupe is dragged above it.
+export default memo(function PaletteCard() {
   const colors = palette.useAll();
   const [isMixing, setMixing] = useState(false);
   const add = { title: 'Add a colour', icon: 'add', onPress: () => setMixing(true) };
@@ -98,4 +99,4 @@ export default function PaletteCard() {
       ) : null}
     </>
   );
-}
+});

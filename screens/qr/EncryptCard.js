@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import Card from '../../components/Card';
@@ -9,15 +10,23 @@ import { SPACE } from '../../constants/layout';
 
 export default function EncryptCard({ control }) {
   const { field: isOn } = useController({ control, name: 'secret.isOn' });
+  // The fields may open below the screen's edge. Focus brings them into view.
+  const [wasTurnedOn, setTurnedOn] = useState(false);
+
+  function turn(value) {
+    setTurnedOn(value);
+    isOn.onChange(value);
+  }
+
   return (
     <Card style={[styles.card, isOn.value && styles.open]}>
       <SwitchRow
         icon="lock-closed-outline"
         tone="purple"
         title="Encrypt"
-        description="Only this app reads it, and only with the passphrase"
+        description="Opens in this app, only with the passphrase"
         value={isOn.value}
-        onChange={isOn.onChange}
+        onChange={turn}
       />
       {isOn.value ? (
         <>
@@ -26,6 +35,7 @@ export default function EncryptCard({ control }) {
             name="secret.passphrase"
             label="Passphrase"
             hint={`At least ${MIN_PASSPHRASE_LENGTH} characters. Spaces count.`}
+            autoFocus={wasTurnedOn}
             secret
           />
           <FormField control={control} name="secret.repeated" label="Repeat passphrase" secret />

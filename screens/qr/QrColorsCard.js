@@ -1,29 +1,31 @@
+import { memo } from 'react';
 import Card from '../../components/Card';
 import BackgroundFields from '../../components/codeEditor/BackgroundFields';
 import ColorField from '../../components/ColorField';
 import GradientField from '../../components/GradientField';
 import SwitchRow from '../../components/SwitchRow';
+import { useSteadyHandler } from '../../hooks/useSteadyHandler';
 
-export default function QrColorsCard({ style, onChange }) {
-  const firstInk = style.gradient?.from ?? style.fg;
+const EyeSwitch = memo(SwitchRow);
+
+export default memo(function QrColorsCard({ fg, gradient, bg, transparentBg, eyeColor, onChange }) {
+  const separateEyes = useSteadyHandler((isOn) =>
+    onChange({ eyeColor: isOn ? (gradient?.from ?? fg) : null }),
+  );
   return (
     <Card icon="color-palette-outline" title="Colours">
-      <GradientField value={style.gradient} onChange={(gradient) => onChange({ gradient })}>
-        <ColorField label="Foreground" value={style.fg} onChange={(fg) => onChange({ fg })} />
+      <GradientField value={gradient} onChange={(next) => onChange({ gradient: next })}>
+        <ColorField label="Foreground" value={fg} onChange={(hex) => onChange({ fg: hex })} />
       </GradientField>
-      <BackgroundFields style={style} onChange={onChange} />
-      <SwitchRow
-        title="Separate eye colour"
-        value={Boolean(style.eyeColor)}
-        onChange={(isOn) => onChange({ eyeColor: isOn ? firstInk : null })}
-      />
-      {style.eyeColor ? (
+      <BackgroundFields bg={bg} transparentBg={transparentBg} onChange={onChange} />
+      <EyeSwitch title="Separate eye colour" value={Boolean(eyeColor)} onChange={separateEyes} />
+      {eyeColor ? (
         <ColorField
           label="Eye colour"
-          value={style.eyeColor}
-          onChange={(eyeColor) => onChange({ eyeColor })}
+          value={eyeColor}
+          onChange={(hex) => onChange({ eyeColor: hex })}
         />
       ) : null}
     </Card>
   );
-}
+});

@@ -16,7 +16,7 @@ export default function QrEditSheet({ code, onDone, onClose }) {
       title="QR code"
       pinned={<QrPreview draft={draft} />}
       hasChanges={draft.hasChanges}
-      canFinish={!draft.preview.error}
+      canFinish={!draft.overflow}
       onFinish={finish}
       onClose={onClose}
     >

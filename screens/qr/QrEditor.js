@@ -5,19 +5,14 @@ import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import { useOpenExport } from '../../hooks/useOpenExport';
 import { useSaveCode } from '../../hooks/useSaveCode';
-import { designSubject } from '../../services/design/designSubject';
+import { subjectOfCode } from '../../stores/subjectOfCode';
 import { loadTemplate } from '../../stores/templateActions';
-import { canvasWithCode } from '../../utils/canvas/withCode';
-import { codeSubject } from '../../utils/codes/codeSubject';
 import { styleInTemplate, styleOutOfTemplate } from '../../utils/codes/templateStyle';
-import { titleOf } from '../../utils/library/filters';
 import TemplateSheet from '../templates/TemplateSheet';
 import QrPanels from './QrPanels';
 import QrPreview from './QrPreview';
 import TemplatePanel from './TemplatePanel';
 import { useQrDraft } from './useQrDraft';
-
-const TEMPLATE_PANEL = [{ value: 'template', label: 'Template' }];
 
 /** `edited` is the code to start from, and `notice` says why its template is missing. */
 export default function QrEditor({ edited, initialTemplate, notice }) {
@@ -27,7 +22,7 @@ export default function QrEditor({ edited, initialTemplate, notice }) {
   const ownStyle = useRef(undefined);
   const [template, setTemplate] = useState(initialTemplate);
   const [isChoosing, setChoosing] = useState(false);
-  const draft = useQrDraft(edited, template?.canvas);
+  const draft = useQrDraft(edited);
   const hasChanges = draft.hasChanges || template?.id !== initialTemplate?.id;
   const save = useSaveCode(edited.id, hasChanges);
 
@@ -53,20 +48,19 @@ export default function QrEditor({ edited, initialTemplate, notice }) {
     draft.changeStyle(styleOutOfTemplate(draft.style, ownStyle.current));
   }
 
-  async function exportCode() {
+  async function finish() {
     const code = await draft.finish();
-    if (!code) return;
-    const name = titleOf({ ...edited, ...code });
-    openExport(
-      template
-        ? designSubject(name, canvasWithCode(template.canvas, code))
-        : codeSubject(name, code),
-    );
+    return code && { ...code, templateId: template?.id ?? null };
+  }
+
+  async function exportCode() {
+    const code = await finish();
+    if (code) openExport(await subjectOfCode({ ...edited, ...code }));
   }
 
   async function saveThen(leave) {
-    const code = await draft.finish();
-    if (code) await save({ ...code, templateId: template?.id ?? null }, leave);
+    const code = await finish();
+    if (code) await save(code, leave);
   }
 
   function openDesigner() {
@@ -84,7 +78,9 @@ export default function QrEditor({ edited, initialTemplate, notice }) {
     <Page
       title="QR Editor"
       scrollProps={{ ref: scroller }}
-      pinned={<QrPreview draft={draft} morePanels={TEMPLATE_PANEL} onPanel={showPanel} />}
+      pinned={
+        <QrPreview draft={draft} canvas={template?.canvas} offersTemplates onPanel={showPanel} />
+      }
       footer={
         <EditorActions
           disabled={Boolean(draft.overflow)}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Card from '../../components/Card';
 import LogoField from '../../components/LogoField';
 import Segmented from '../../components/Segmented';
@@ -5,17 +6,15 @@ import SliderField from '../../components/SliderField';
 import { EC_LEVELS, LOGO_PIXELS, MAX_MARGIN } from '../../constants/codes';
 import { usePickImages } from '../../hooks/usePickImages';
 import { squareLogo } from '../../services/images/squareLogo';
-import { levelOf } from '../../utils/codes/qrCapacity';
 import { countOf } from '../../utils/words';
 
-export default function QrLayoutCard({ style, onChange }) {
+export default memo(function QrLayoutCard({ logoUri, margin, level, onChange }) {
   const pickImages = usePickImages();
-  const level = levelOf(style);
   const levels = Object.entries(EC_LEVELS).map(([value, caption]) => ({
     value,
     label: value,
     caption,
-    disabled: Boolean(style.logoUri) && value !== level,
+    disabled: Boolean(logoUri) && value !== level,
   }));
 
   async function pickLogo() {
@@ -26,29 +25,29 @@ export default function QrLayoutCard({ style, onChange }) {
   return (
     <Card icon="options-outline" title="Logo and layout">
       <LogoField
-        location={style.logoUri}
+        location={logoUri}
         onPick={pickLogo}
         onRemove={() => onChange({ logoUri: null })}
       />
       <SliderField
         label="Margin"
-        value={style.margin}
+        value={margin}
         min={0}
         max={MAX_MARGIN}
-        format={(margin) => countOf(margin, 'module')}
-        onChange={(margin) => onChange({ margin })}
+        format={(modules) => countOf(modules, 'module')}
+        onChange={(modules) => onChange({ margin: modules })}
       />
       <Segmented
         label="Error correction"
         hint={
-          style.logoUri
+          logoUri
             ? 'A logo hides part of the code, so the level stays at H.'
             : 'The share of damage that a code survives. Higher levels make it denser.'
         }
         options={levels}
         value={level}
-        onChange={(ecLevel) => !style.logoUri && onChange({ ecLevel })}
+        onChange={(ecLevel) => !logoUri && onChange({ ecLevel })}
       />
     </Card>
   );
-}
+});

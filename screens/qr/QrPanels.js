@@ -1,3 +1,4 @@
+import { levelOf } from '../../utils/codes/qrCapacity';
 import LockedCard from './LockedCard';
 import QrColorsCard from './QrColorsCard';
 import QrForm from './QrForm';
@@ -9,11 +10,14 @@ export default function QrPanels({ draft: { panel, content, style, changeStyle }
   if (panel === 'content') {
     return content.locked ? <LockedCard content={content} /> : <QrForm content={content} />;
   }
+  // Each card takes only its own values, so that it is not drawn again for another's.
+  const { fg, gradient, bg, transparentBg, eyeColor, moduleShape, eyeShape, logoUri, margin } =
+    style;
   return (
     <>
-      <QrColorsCard style={style} onChange={changeStyle} />
-      <QrShapesCard style={style} onChange={changeStyle} />
-      <QrLayoutCard style={style} onChange={changeStyle} />
+      <QrColorsCard {...{ fg, gradient, bg, transparentBg, eyeColor }} onChange={changeStyle} />
+      <QrShapesCard {...{ moduleShape, eyeShape }} onChange={changeStyle} />
+      <QrLayoutCard {...{ logoUri, margin }} level={levelOf(style)} onChange={changeStyle} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Card from '../../components/Card';
 import OptionTiles from '../../components/codeEditor/OptionTiles';
 import SceneView from '../../components/SceneView';
@@ -17,24 +18,24 @@ const optionsOf = (shapes, side, pathOf) =>
 const MODULES = optionsOf(MODULE_SHAPES, PATCH.columns, (id) => MODULE_SHAPES[id].path(PATCH));
 const EYES = optionsOf(EYE_SHAPES, EYE_SIZE, (id) => eyePath(id, 0, 0));
 
-export default function QrShapesCard({ style, onChange }) {
+export default memo(function QrShapesCard({ moduleShape, eyeShape, onChange }) {
   return (
     <Card icon="shapes-outline" title="Shapes">
       <OptionTiles
         label="Module shape"
         columns={4}
         options={MODULES}
-        value={style.moduleShape}
-        onChange={(moduleShape) => onChange({ moduleShape })}
+        value={moduleShape}
+        onChange={(shape) => onChange({ moduleShape: shape })}
       />
       <OptionTiles
         label="Eye shape"
         hint="Some scanners miss leaf and circle eyes."
         columns={3}
         options={EYES}
-        value={style.eyeShape}
-        onChange={(eyeShape) => onChange({ eyeShape })}
+        value={eyeShape}
+        onChange={(shape) => onChange({ eyeShape: shape })}
       />
     </Card>
   );
-}
+});

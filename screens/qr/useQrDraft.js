@@ -1,34 +1,15 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { SAMPLE_LINK } from '../../constants/designer';
-import { useLoaded } from '../../hooks/useLoaded';
-import { canvasScene } from '../../services/design/canvasScene';
-import { canvasWithCode } from '../../utils/canvas/withCode';
-import { codeScene } from '../../utils/codes/codeScene';
+import { useCodeStyle } from '../../hooks/useCodeStyle';
 import { qrOverflow } from '../../utils/codes/qrCapacity';
-import { describePayload } from '../../utils/payloads/contentTypes';
-import { DEFAULT_STYLE } from '../../utils/records/codeItem';
 import { useQrContent } from './useQrContent';
 
-const PLACEHOLDER_NOTE = 'A stand-in of the same size. The code is encrypted on Save or Export.';
-
-/** The content, style, open panel and preview of a QR code, inside a template's `canvas` if given. */
-export function useQrDraft(code, canvas) {
+/** The content, style and open panel of a QR code. `payload` is a sample until the form is valid. */
+export function useQrDraft(code) {
   const content = useQrContent(code.payload);
-  const [initialStyle] = useState({ ...DEFAULT_STYLE, ...code.style });
-  const [style, setStyle] = useState(initialStyle);
+  const { style, changeStyle, isRestyled } = useCodeStyle(code.style);
   const [panel, setPanel] = useState('content');
-
-  const isSample = !content.payload;
   const payload = content.payload || SAMPLE_LINK;
-  const { value: scene, error } = useLoaded(
-    useCallback(
-      () =>
-        canvas
-          ? canvasScene(canvasWithCode(canvas, { payload, style }))
-          : codeScene({ format: 'qr', payload, style }),
-      [canvas, payload, style],
-    ),
-  );
 
   /** Resolves to the finished code, or opens the content panel on its errors. */
   async function finish() {
@@ -40,20 +21,13 @@ export function useQrDraft(code, canvas) {
 
   return {
     content,
+    payload,
     style,
-    changeStyle: (part) => setStyle((current) => ({ ...current, ...part })),
+    changeStyle,
     panel,
     setPanel,
     overflow: qrOverflow(payload, style),
-    hasChanges: content.hasChanges || JSON.stringify(style) !== JSON.stringify(initialStyle),
+    hasChanges: content.hasChanges || isRestyled,
     finish,
-    preview: {
-      scene,
-      error,
-      fault: content.fault,
-      isSample,
-      isFaded: isSample && !canvas && panel === 'content',
-      summary: content.isPlaceholder ? PLACEHOLDER_NOTE : describePayload(payload),
-    },
   };
 }

@@ -13,11 +13,13 @@ import ScanRow from './ScanRow';
 import { useImageSearch } from './useImageSearch';
 import { useShowScan } from './useShowScan';
 
+const HINT = 'Use a sharp picture that shows the whole code, with a little space around it.';
+const CLOSER_HINT = 'A closer look takes longer, and finds smaller and fainter codes.';
+
 export default function ScanImageScreen() {
   const { image, codes, isThorough } = useImageScan();
   const { pickAndScan, lookCloser } = useImageSearch();
   const { showScan } = useShowScan();
-  const chooseLabel = image ? 'Choose another image' : 'Choose an image';
 
   async function findMore() {
     const found = await lookCloser();
@@ -26,22 +28,23 @@ export default function ScanImageScreen() {
   }
 
   if (codes.length === 0) {
+    const canLookCloser = image && !isThorough;
+    const footer = (
+      <>
+        {canLookCloser ? (
+          <Button title="Look closer" variant="tinted" grow onPress={findMore} />
+        ) : null}
+        <Button title={image ? 'Change image' : 'Choose an image'} grow onPress={pickAndScan} />
+      </>
+    );
     return (
-      <Page
-        title="From image"
-        modal
-        footer={<Button title={chooseLabel} icon="image-outline" grow onPress={pickAndScan} />}
-      >
+      <Page title="From image" modal footer={footer}>
         {image ? <BoxedImage image={image} codes={codes} /> : null}
         <EmptyState
           icon="search-outline"
           title={image ? 'No code found' : 'No image chosen'}
-          hint="Use a sharp picture that shows the whole code, with a little space around it."
-        >
-          {image && !isThorough ? (
-            <Button title="Look closer" icon="search" variant="plain" onPress={findMore} />
-          ) : null}
-        </EmptyState>
+          hint={canLookCloser ? CLOSER_HINT : HINT}
+        />
       </Page>
     );
   }
@@ -50,7 +53,7 @@ export default function ScanImageScreen() {
     <Page
       title="From image"
       modal
-      actions={<IconButton icon="image-outline" label={chooseLabel} onPress={pickAndScan} />}
+      actions={<IconButton icon="image-outline" label="Change image" onPress={pickAndScan} />}
       footer={<ScanListActions found={codes} />}
     >
       <BoxedImage image={image} codes={codes} onPress={showScan} />

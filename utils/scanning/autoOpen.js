@@ -1,5 +1,5 @@
+import { parsePayload } from '../payloads/contentTypes';
 import { linkWarnings, openableLink } from '../payloads/links';
-import { parsePayload } from '../payloads/parsePayload';
 
 /** The link that a scan may open without a tap: a web link with nothing to warn about. */
 export function autoOpenLink(payload) {

@@ -1,3 +1,3 @@
-import { parsePayload } from '../../../utils/payloads/parsePayload';
+import { parsePayload } from '../../../utils/payloads/contentTypes';
 
 export default ({ text }) => parsePayload(text);
