@@ -4,7 +4,11 @@ export const withoutExtension = (name) => name.replace(/\.pdf$/i, '') || name;
 
 /** "Lease" and "signed" give "Lease signed". A long name is shortened, never what was done. */
 export function resultName(sourceName, change) {
-  const kept = [...sourceName].slice(0, MAX_NAME_LENGTH - change.length - 1).join('');
+  const characters = [...sourceName];
+  const room = MAX_NAME_LENGTH - change.length - 1;
+  const cut = characters.slice(0, room + 1).join('');
+  // To whole words, or else by the one character too many.
+  const kept = characters.length > room ? cut.replace(/\s\S{0,20}$|.$/u, '') : cut;
   return `${kept.trim()} ${change}`;
 }
 

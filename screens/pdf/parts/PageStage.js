@@ -20,7 +20,7 @@ export default function PageStage({ preview: { picture, error }, overlay }) {
     const size = { width: picture.width * scale, height: picture.height * scale };
     return (
       <View style={[styles.paper, size]}>
-        <StoredImage location={picture.location} aria-label="Page preview" style={size} />
+        <StoredImage location={picture.location} label="Page preview" style={size} />
         {overlay?.(size)}
       </View>
     );

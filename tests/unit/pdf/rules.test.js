@@ -108,6 +108,8 @@ test('a long name gives way to what was done', () => {
   const name = resultName('x'.repeat(200), 'pages 1-2');
   expect(name).toHaveLength(MAX_NAME_LENGTH);
   expect(name).toMatch(/x pages 1-2$/);
+  expect(resultName('final '.repeat(20), 'merged')).toMatch(/^(final ){12}merged$/);
+  expect(resultName('final '.repeat(20), 'with code')).toMatch(/^(final ){11}with code$/);
 });
 
 test('a row shows both ends of a long name, so that the results of one file differ', () => {
