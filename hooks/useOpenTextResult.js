@@ -3,8 +3,8 @@ import { useCallback } from 'react';
 import { useTextResult } from '../stores/textResult';
 
 /**
- * Gives `openTextResult({ pages, sourceDocId? })`. A page is `{ blocks }` or `{ text }`, with an
- * optional `pageNumber`; one with `imageUri`, `width` and `height` is also shown as a picture.
+ * Gives `openTextResult({ pages, sourceDocId? })`. A page is `{ text }`, or `{ blocks }` with its
+ * picture's `imageUri`, `width` and `height`. Either may have a `pageNumber`.
  */
 export function useOpenTextResult() {
   const router = useRouter();

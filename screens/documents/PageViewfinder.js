@@ -57,7 +57,10 @@ export default function PageViewfinder({ pages, fallback, onPhoto, onImport, onR
           ratio="4:3"
           enableTorch={isTorchOn}
           onCameraReady={() => setState('ready')}
-          onMountError={setFailure}
+          onMountError={(error) => {
+            setState('starting');
+            setFailure(error);
+          }}
           style={StyleSheet.absoluteFill}
         />
         <Inline style={styles.top}>

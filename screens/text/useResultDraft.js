@@ -13,15 +13,15 @@ export function useResultDraft(result) {
   const isSaved = savedText === draft.text;
   useLeaveGuard(isEdited && !isSaved, 'Your edits to the text have not been saved as a note.');
 
-  function correct(change) {
-    setDraft(change);
+  function correct(corrected) {
+    setDraft(corrected);
     setEdited(true);
   }
 
   return {
     draft,
     isSaved,
-    edit: (edit) => correct((current) => withEdit(current, edit)),
+    edit: (edit) => correct(withEdit(draft, edit)),
     check: (doubt, text) => correct(withChecked(draft, doubt, text)),
     toggleLineBreaks: () =>
       setDraft((current) => withLineBreaks(current, !current.keepsLineBreaks)),

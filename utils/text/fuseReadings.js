@@ -14,11 +14,27 @@ const SPACE_BIAS = 3.5;
 // These marks are seldom set apart from their word.
 const TIGHT_PUNCTUATION_BIAS = 4.5;
 
+const isSame = (a, b) =>
+  Math.abs(a.x - b.x) < SAME_PLACE && plainForm(a.char) === plainForm(b.char);
+
+/** The robust reader also sees a little of the words on both sides, and may place it in the stretch. */
+function glyphsWithin({ start, end, glyphs }, quick, robust) {
+  const before = quick.glyphs.findLast(({ x }) => x < start);
+  const after = quick.glyphs.find(({ x }) => x > end);
+  const isEcho = (glyph, outside, inside) =>
+    outside && isSame(glyph, outside) && !(inside && isSame(glyph, inside));
+  return robust.glyphs.filter(
+    (glyph) =>
+      glyph.x >= start &&
+      glyph.x <= end &&
+      !isEcho(glyph, before, glyphs[0]) &&
+      !isEcho(glyph, after, glyphs.at(-1)),
+  );
+}
+
 /** Index pairs of the longest sequence of characters that two readings have in the same places. */
 function sharedGlyphs(first, second) {
-  const isMatch = (i, j) =>
-    Math.abs(first[i].x - second[j].x) < SAME_PLACE &&
-    plainForm(first[i].char) === plainForm(second[j].char);
+  const isMatch = (i, j) => isSame(first[i], second[j]);
   const lengths = [...first, 0].map(() => new Uint16Array(second.length + 1));
   for (let i = first.length - 1; i >= 0; i -= 1) {
     for (let j = second.length - 1; j >= 0; j -= 1) {
@@ -71,7 +87,7 @@ function isSpaceBetween(voices, left, right) {
 /** The words, as lists of glyphs, that the two readers make of one stretch together. */
 export function fuseReadings(stretch, quick, robust) {
   const trust = mean(stretch.glyphs.map((glyph) => glyph.probability)) ** WEIGHT_POWER;
-  const inStretch = robust.glyphs.filter(({ x }) => x >= stretch.start && x <= stretch.end);
+  const inStretch = glyphsWithin(stretch, quick, robust);
   const voices = [
     { reading: quick, glyphs: stretch.glyphs, weight: QUICK_WEIGHT * trust },
     { reading: robust, glyphs: inStretch, weight: 1 },

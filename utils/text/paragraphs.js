@@ -6,7 +6,7 @@ import { mean, median } from './statistics';
 const INDENT = 0.6;
 const MIN_PROSE_WIDTH = 7;
 const LIST_ITEM = /^([•·*–—-]|\(?\d{1,2}(?:\.\d{1,2})*[.)]|\(?[a-z]\))\s/;
-const AMOUNT_AT_END = /\d[.,]\d\d\s?\S{0,3}$/;
+const AMOUNT_OR_COLON = /(\d[.,]\d\d\s?\S{0,3}|:)$/;
 
 /** A row of pieces as a single line, with its measures. */
 function joined(pieces, angle) {
@@ -39,7 +39,7 @@ function wrapsInto(row, next, margin) {
     room < (next.line.words[0].text.length + 3) * charWidth &&
     // An address or a receipt's heading has hardly a word in lower case.
     (goesOn || text.match(/ \p{Ll}/gu)?.length >= 2) &&
-    (!AMOUNT_AT_END.test(text) || goesOn) &&
+    (!AMOUNT_OR_COLON.test(text) || goesOn) &&
     !LIST_ITEM.test(next.line.text) &&
     // What belongs to a list item is indented or goes on in mid-sentence.
     (!LIST_ITEM.test(text) || goesOn || next.left - row.left > INDENT * row.height)

@@ -26,9 +26,9 @@ export const hasCells = (row) =>
   row.some((piece, i) => i > 0 && piece.left - row[i - 1].right > CELL_GAP * heightOf(piece));
 
 /** A line's pieces. It is cut at wide gaps, since the detector may have run it across a gutter. */
-export function piecesOf(line, angle) {
+export function piecesOf(line, toPage) {
   const height = boxHeight(line.box);
-  const rects = line.words.map((word) => rectAround(word.box, angle));
+  const rects = line.words.map((word) => rectAround(word.box.map(toPage)));
   const gaps = rects.slice(1).map((rect, index) => (rect.left - rects[index].right) / height);
   const usual = gaps.length > 0 ? median(gaps, (gap) => gap) : 0;
   const limit = Math.min(CELL_GAP, Math.max(PIECE_GAP, STANDS_OUT * usual));
@@ -38,10 +38,7 @@ export function piecesOf(line, angle) {
     runs.at(-1).push(word);
   });
   return runs.map((words) => {
-    const rect = rectAround(
-      words.flatMap((word) => word.box),
-      angle,
-    );
+    const rect = rectAround(words.flatMap((word) => word.box).map(toPage));
     // A slanted line's own height is less than that of the rect around it.
     return {
       ...rect,

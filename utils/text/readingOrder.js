@@ -1,3 +1,4 @@
+import { pageFrame } from './pageFrame';
 import { paragraphsOf } from './paragraphs';
 import { hasCells, heightOf, piecesOf, rowsOf, spanOf, textOf, widthOf } from './pieces';
 import { median } from './statistics';
@@ -112,6 +113,10 @@ function flowsOf(pieces) {
 
 /** Recognised lines as blocks in reading order, for a page that reads in direction `angle`. */
 export function arrangeBlocks(lines, angle) {
-  const pieces = lines.flatMap((line) => piecesOf(line, angle));
+  const toPage = pageFrame(
+    lines.map((line) => line.box),
+    angle,
+  );
+  const pieces = lines.flatMap((line) => piecesOf(line, toPage));
   return flowsOf(pieces).flatMap((flow) => paragraphsOf(rowsOf(flow), angle));
 }

@@ -2,7 +2,7 @@ import { gapBetween, inkedPart } from './ink';
 import { likelihoodOf, spaceBetween } from './reading';
 
 // The robust reader costs several times as much as the quick one, so it reads only what is in doubt.
-const SURE_WORD = 0.9;
+const SURE_WORD = 0.85;
 const SURE_NUMBER = 0.98;
 const SURE_SPACE = 0.9;
 // More ink than this for each character means that some of it went unread.

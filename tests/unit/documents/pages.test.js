@@ -57,6 +57,11 @@ test('a stripe that runs close beside an edge is not taken for it', async () => 
   expect(cornerError(await detectIn(photo.bytes), photo)).toBeLessThan(0.03);
 });
 
+test('a notebook that fills the photo is not cropped at its faint rules', async () => {
+  const rules = [60, 700].map((y) => `<rect y="${y}" width="600" height="24" fill="#fafafa"/>`);
+  expect(await detectIn(await drawn(rules.join('')))).toBeNull();
+});
+
 describe('a close-up with one edge in view', () => {
   const rows = (left, count, fill) =>
     Array.from(
@@ -82,7 +87,7 @@ describe('a close-up with one edge in view', () => {
     expect(await detectIn(await drawn(strip + print))).toBeNull();
   });
 
-  test('is not what a block of light text on a dark screen is', async () => {
+  test('is not seen in a block of light text on a dark screen', async () => {
     const screen = '<rect width="600" height="800" fill="#111"/>';
     expect(await detectIn(await drawn(screen + rows(100, 30, '#eee')))).toBeNull();
   });

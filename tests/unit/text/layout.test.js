@@ -87,6 +87,30 @@ test('list items and short lines keep their breaks', () => {
   expect(read(column(0, 0, lines))).toBe(lines.join('\n'));
 });
 
+test('rows stay in order when the lines fan out, as in a photo taken from one side', () => {
+  const texts = [
+    '1. What is a plant made of?',
+    'Two parts:',
+    'Roots, which reach a long way from where the plant stands.',
+    'Leaves.',
+    '2. What does it need to stay alive?',
+    'Light, which it turns into sugar through its leaves.',
+  ];
+  // Each line starts at the margin, and climbs more steeply than the one below it.
+  const lines = texts.map((text, row) => {
+    const line = lineAt(text, 0, 0, -0.25 + row * 0.05);
+    const lowered = (item) => ({ ...item, box: item.box.map(([x, y]) => [x, y + row * 24]) });
+    return { ...lowered(line), words: line.words.map(lowered) };
+  });
+  const blocks = arrangeBlocks(lines, 0);
+  expect(blocks.flatMap((block) => block.lines.map((line) => line.text))).toEqual(texts);
+});
+
+test('a line that ends in a colon keeps its break', () => {
+  const lines = ['These are the things to bring:', 'A warm coat and some lunch'];
+  expect(read(column(0, 0, lines))).toBe(lines.join('\n'));
+});
+
 test('every line is kept exactly once, wherever it lies', () =>
   fc.assert(
     fc.property(
