@@ -6,6 +6,7 @@ import recipes from '../../assets/templates/manifest.json';
 import { canvasScene } from '../../services/design/canvasScene';
 import { toSvg } from '../../utils/scene/toSvg';
 import { recipeCanvas } from '../../utils/templates/recipeCanvas';
+import { templateDigest } from './templateDigest';
 
 const FOLDER = 'assets/templates/thumbnails';
 
@@ -23,6 +24,8 @@ export default async function drawThumbnails() {
       .webp({ quality: 62, effort: 6, smartSubsample: true })
       .toFile(`${FOLDER}/${recipe.id}.webp`);
   }
+  const digests = Object.fromEntries(recipes.map((recipe) => [recipe.id, templateDigest(recipe)]));
+  writeFileSync(`${FOLDER}/digests.json`, `${JSON.stringify(digests, null, 2)}\n`);
   const entries = recipes.map(({ id }) => `  '${id}': require('./${id}.webp'),\n`).join('');
   const header = '// Written by scripts/assets/templateThumbnails.js\n';
   writeFileSync(

@@ -2,7 +2,9 @@ import { existsSync } from 'node:fs';
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import recipes from '../../../assets/templates/manifest.json';
+import digests from '../../../assets/templates/thumbnails/digests.json';
 import { TEMPLATE_CATEGORIES } from '../../../constants/templates';
+import { templateDigest } from '../../../scripts/assets/templateDigest';
 import { canvasScene } from '../../../services/design/canvasScene';
 import { checkScene } from '../../../services/scanCheck/scanCheck';
 import { listTemplates, loadBuiltInTemplate } from '../../../services/templates/templates';
@@ -51,6 +53,11 @@ test('each has a thumbnail, and only posters lack a code', async () => {
   const templates = await listTemplates();
   expect(templates.filter(({ thumbnail }) => !existsSync(thumbnail))).toEqual([]);
   expect(templates.filter(({ hasQr, category }) => hasQr === (category === 'poster'))).toEqual([]);
+});
+
+test('no thumbnail is stale (to redraw them, see scripts/assets/templateThumbnails.js)', () => {
+  const stale = recipes.filter((recipe) => digests[recipe.id] !== templateDigest(recipe));
+  expect(stale.map(({ id }) => id)).toEqual([]);
 });
 
 test.each(Object.entries(PALETTES))('text is readable in the %s palette', (_name, c) => {
