@@ -14,13 +14,13 @@ export const FRAME_DELAY = { min: 20, max: 200, step: 10, initial: 80 };
 /** What a template's QR code holds until it is given content. */
 export const SAMPLE_LINK = 'https://example.com';
 
-// Paper sizes are at 150 dots an inch, the business card at 300.
+// Paper sizes are at 150 dots an inch, the business card at 300. `printMm` is the long side.
 export const CANVAS_PRESETS = [
   { id: 'square', label: 'Square', width: 1080, height: 1080 },
   { id: 'story', label: 'Story', width: 1080, height: 1920 },
-  { id: 'card', label: 'Business card', width: 1050, height: 600 },
-  { id: 'a4', label: 'A4', width: 1240, height: 1754 },
-  { id: 'letter', label: 'Letter', width: 1275, height: 1650 },
+  { id: 'card', label: 'Business card', width: 1050, height: 600, printMm: 88.9 },
+  { id: 'a4', label: 'A4', width: 1240, height: 1754, printMm: 297 },
+  { id: 'letter', label: 'Letter', width: 1275, height: 1650, printMm: 279.4 },
 ];
 
 /** The shortest that a layer's longer side can be made, in canvas pixels. */

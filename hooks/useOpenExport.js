@@ -4,7 +4,8 @@ import { useExportSubject } from '../stores/exportSubject';
 
 /**
  * Gives `openExport(subject)`, which opens the Export sheet. A subject is
- * `{ name, sceneAt: async (frame) => scene, frames?, frameDelay?, formats? }`.
+ * `{ name, sceneAt: async (frame) => scene, frames?, frameDelay?, formats?, printMm? }`, where
+ * `printMm` is the long side at which it starts on paper.
  */
 export function useOpenExport() {
   const router = useRouter();

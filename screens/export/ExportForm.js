@@ -44,7 +44,7 @@ function FormatField({ subject, form: { values, change } }) {
       hint={notes.filter(Boolean).join(' ')}
       options={options}
       value={values.format}
-      onChange={(format) => change(formatChanges(values, format))}
+      onChange={(format) => change(formatChanges(subject, values, format))}
     />
   );
 }
@@ -78,7 +78,12 @@ export default function ExportForm({ subject, scene }) {
         <ExportPreview {...{ subject, scene, options }} {...verdicts} onFix={change} />
         <Card>
           <FormatField subject={subject} form={form} />
-          <SizeFields form={form} estimate={options && gifEstimate(scene, options, subject)} />
+          <SizeFields
+            subject={subject}
+            scene={scene}
+            form={form}
+            estimate={options && gifEstimate(scene, options, subject)}
+          />
           {format === 'jpeg' ? (
             <SliderField
               label="JPEG quality"

@@ -1,7 +1,7 @@
 import Notice from '../../components/Notice';
 import Segmented from '../../components/Segmented';
 import { EXPORT_SIZE, PAPERS } from '../../constants/export';
-import { isOnPaper, unitChanges } from '../../utils/export/exportForm';
+import { isOnPaper, pageChanges, unitChanges } from '../../utils/export/exportForm';
 import NumberField from './NumberField';
 
 const PAGES = [
@@ -17,13 +17,18 @@ const UNITS = [
 const PRESETS = EXPORT_SIZE.presets.map(String).map((size) => ({ value: size, label: size }));
 
 /** The size in pixels, or for a PDF its page and the size on paper. */
-export default function SizeFields({ form: { control, values, change }, estimate }) {
+export default function SizeFields({
+  subject,
+  scene,
+  form: { control, values, change },
+  estimate,
+}) {
   const pageField = (
     <Segmented
       label="Page"
       options={PAGES}
       value={values.page}
-      onChange={(page) => change({ page })}
+      onChange={(page) => change(pageChanges(subject, scene, values, page))}
     />
   );
   if (isOnPaper(values)) {

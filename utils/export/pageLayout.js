@@ -26,7 +26,7 @@ export function pageLayout(scene, { page = 'fit', size, printMm }) {
   const print = { width: scene.width * scale, height: scene.height * scale };
   if (page === 'fit') return { ...print, box: { x: 0, y: 0, ...print } };
 
-  const paper = printMm <= roomOn(PAPERS[page], scene) ? PAPERS[page] : turned(PAPERS[page]);
+  const paper = printMm <= roomOn(PAPERS[page], scene) + 1e-6 ? PAPERS[page] : turned(PAPERS[page]);
   const [width, height] = [paper.width * POINTS_PER_MM, paper.height * POINTS_PER_MM];
   const corner = { x: (width - print.width) / 2, y: (height - print.height) / 2 };
   return { width, height, box: { ...corner, ...print } };

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { designSubject } from '../../../services/design/designSubject';
 import { checkExport } from '../../../services/export/checkExport';
 import { codeScene } from '../../../utils/codes/codeScene';
 import { codeSubject } from '../../../utils/codes/codeSubject';
@@ -6,6 +7,7 @@ import {
   exportSchema,
   formatChanges,
   initialValues,
+  pageChanges,
   unitChanges,
 } from '../../../utils/export/exportForm';
 import { safeFileName } from '../../../utils/export/fileNames';
@@ -74,8 +76,23 @@ describe('the form', () => {
   });
 
   test('a chosen size outlasts a change of format', () => {
-    expect(formatChanges(start, 'gif').size).toBe('512');
-    expect(formatChanges({ ...start, size: '300' }, 'gif').size).toBe('300');
+    expect(formatChanges({}, start, 'gif').size).toBe('512');
+    expect(formatChanges({}, { ...start, size: '300' }, 'gif').size).toBe('300');
+  });
+
+  test('a design starts at its size on paper, or filling the page; a code at 80 mm', () => {
+    const onPaper = (subject, scene, page, changes) =>
+      pageChanges(subject, scene, { ...initialValues(subject, scene, 'pdf'), ...changes }, page);
+    const [card, a4] = [
+      [1050, 600],
+      [1754, 1240],
+    ].map(([width, height]) => ({ width, height, nodes: [] }));
+    const design = (size) => designSubject('Design', size);
+    expect(initialValues(design(a4), a4, 'pdf').size).toBe('842');
+    expect(onPaper(design(card), card, 'a4').printSize).toBe('88.9');
+    expect(onPaper(design(SQUARE), SQUARE, 'letter').printSize).toBe('205.9');
+    expect(onPaper(design(SQUARE), SQUARE, 'a4', { printSize: '50' })).toEqual({ page: 'a4' });
+    expect(onPaper({}, SQUARE, 'a4').printSize).toBe('80');
   });
 
   test.each(['', '255', '4097', '1e3', '512.5', '-300', 'big'])('size %j is refused', (size) => {
