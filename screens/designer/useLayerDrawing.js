@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useLoaded } from '../../hooks/useLoaded';
 import { layerNodes } from '../../services/design/layerNodes';
+import { withSmallPhoto } from '../../services/design/smallPhotos';
 import { pathNode, rectPath } from '../../utils/scene/nodes';
 
 /** Stands in for a layer that cannot be drawn, so that it can be found and mended or deleted. */
@@ -13,7 +14,9 @@ const crossedBox = (w, h) => [
 /** A layer's `{ w, h, bleed, nodes }`. The last one stays until the next is ready. */
 export function useLayerDrawing({ type, w, h, props }) {
   const draw = useCallback(async () => {
-    const nodes = await layerNodes({ type, w, h, props }).catch(() => crossedBox(w, h));
+    const nodes = await withSmallPhoto({ type, w, h, props })
+      .then(layerNodes)
+      .catch(() => crossedBox(w, h));
     // Swashes and accents reach a little past their line.
     const bleed = type === 'text' ? Math.min(props.size, h) / 2 : 0;
     return { w, h, bleed, nodes };

@@ -8,7 +8,7 @@ export function backgroundNodes({ width, height, background, gradient, transpare
   return [backgroundNode(width, height, fill)];
 }
 
-// A layer that stays still is the same node in every frame, which lets outputs skip it.
+// What stays still is the same node in every frame, which lets outputs skip it.
 const stillNodes = new WeakMap();
 
 async function layerNode(layer, frame, frames) {
@@ -27,5 +27,6 @@ export async function canvasScene(canvas, frame = 0) {
   const shown = canvas.layers.filter((layer) => !layer.hidden);
   const layers = await Promise.all(shown.map((layer) => layerNode(layer, frame, canvas.frames)));
   const { width, height } = canvas;
-  return { width, height, nodes: [...backgroundNodes(canvas), ...layers] };
+  if (!stillNodes.has(canvas)) stillNodes.set(canvas, backgroundNodes(canvas));
+  return { width, height, nodes: [...stillNodes.get(canvas), ...layers] };
 }

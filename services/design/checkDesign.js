@@ -4,13 +4,14 @@ import { recentResults } from '../../utils/codes/recentResults';
 import { checkpoint } from '../../utils/tasks';
 import { checkScene } from '../scanCheck/scanCheck';
 import { canvasScene } from './canvasScene';
+import { withSmallPhotos } from './smallPhotos';
 
 // An edit away from the codes leaves what is checked the same, and needs no new decoding.
 const recall = recentResults(2 * MAX_FRAMES);
 
 async function checkFrame(canvas, frame) {
   const known = recall(JSON.stringify([canvas, frame]), () => ({}));
-  known.verdict ??= await checkScene(await canvasScene(canvas, frame));
+  known.verdict ??= await checkScene(await canvasScene(await withSmallPhotos(canvas), frame));
   return known.verdict;
 }
 

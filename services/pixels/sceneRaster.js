@@ -9,7 +9,7 @@ import { drawNode } from './skiaNodes';
 export async function withRasterizer(work) {
   const images = new Map();
 
-  async function rasterize(scene, { width, height, region, background }) {
+  async function rasterize(scene, { width, height, region, background, underlay }) {
     for (const source of imageSources(scene)) {
       if (images.has(source)) continue;
       images.set(source, await decodeImage(await readScenePicture(source)));
@@ -21,6 +21,7 @@ export async function withRasterizer(work) {
     );
     return paintImage(width, height, (canvas, skia) => {
       if (background) canvas.clear(skia.Skia.Color(background));
+      if (underlay) canvas.drawImage(underlay, 0, 0);
       drawNode({ canvas, skia, images }, groupNode(scene.nodes, { matrix }));
     });
   }
@@ -34,7 +35,8 @@ export async function withRasterizer(work) {
 
 /**
  * A Skia image of `width` × `height` px, for the caller to dispose of. `region` is the box
- * `{ x, y, width, height }` of the scene that fills it, and `background` a colour behind it.
+ * `{ x, y, width, height }` of the scene that fills it. Behind it go the colour `background`, and
+ * `underlay`, a Skia image of the same size.
  */
 export const rasterizeScene = (scene, options) =>
   withRasterizer((rasterize) => rasterize(scene, options));

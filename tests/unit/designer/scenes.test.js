@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { canvasScene } from '../../../services/design/canvasScene';
 import { checkDesign } from '../../../services/design/checkDesign';
+import { withSmallPhoto } from '../../../services/design/smallPhotos';
 import { saveMedia } from '../../../services/files/media';
 import { readPixels, withImage } from '../../../services/pixels/pixels';
 import { rasterizeScene } from '../../../services/pixels/sceneRaster';
@@ -125,6 +126,17 @@ describe('photos', () => {
     expect([cropped.at(105, 150), cropped.at(295, 150)]).toEqual([BLUE, BLUE]);
     const mirrored = await image({ flipX: true });
     expect([mirrored.at(105, 150), mirrored.at(295, 150)]).toEqual([BLUE, RED]);
+  });
+
+  test('the small copy of a large photo is cropped to the same part', async () => {
+    const left = { width: 1500, height: 750, channels: 3, background: 'red' };
+    const png = await sharp({ create: left }).extend({ right: 1500, background: 'blue' }).png();
+    const large = { uri: await saveMedia(await png.toBuffer(), 'png'), width: 3000, height: 750 };
+    const crop = { x: 0.25, y: 0, width: 0.5, height: 1 };
+    const small = await withSmallPhoto(layerOf(box({ type: 'image' }, { photo: large, crop })));
+    expect(small.props.photo).toMatchObject({ width: 1024, height: 256 });
+    const { at } = await draw([small]);
+    expect([at(195, 150), at(205, 150)]).toEqual([RED, BLUE]);
   });
 
   test('a photo sticker is cut to its shape', async () => {
