@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import SceneNodes from './SceneNodes';
 
-export { SceneNodes };
-
 /** A scene as large as fits in `width` × `height`, centred. Without `height` its shape sets it. */
 export default function SceneView({ scene, width, height = (width * scene.height) / scene.width }) {
   const scale = Math.min(width / scene.width, height / scene.height);

@@ -54,6 +54,12 @@ export const openTool = (toolId) => useDesigner.setState({ toolId });
 
 export const closeTool = () => openTool(null);
 
+/** Selects a text or a code, and opens its words or content. */
+export function editLayer({ id, type }) {
+  selectLayer(id);
+  openTool(`edit-${type}`);
+}
+
 export const renameDesign = (name) => useDesigner.setState({ name });
 
 /**

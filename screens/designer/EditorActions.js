@@ -4,8 +4,9 @@ import { useTask } from '../../hooks/useTask';
 import { designSubject } from '../../services/design/designSubject';
 import { saveAsTemplate } from '../../stores/designActions';
 import { saveNow } from '../../stores/designDraft';
-import { closeTool, redo, renameDesign, undo, useDesigner } from '../../stores/designer';
+import { closeTool, editLayer, redo, renameDesign, undo, useDesigner } from '../../stores/designer';
 import { choose, prompt, showToast } from '../../stores/overlays';
+import { sampleCodeOf } from '../../utils/canvas/asTemplate';
 import { nameProblem } from '../../utils/canvas/designForms';
 
 const askName = (title) =>
@@ -30,6 +31,23 @@ async function saveTemplate(run) {
   });
 }
 
+/** A template's code scans, so nothing else would stop its sample from being printed. */
+async function isReadyToExport(canvas) {
+  const sample = sampleCodeOf(canvas);
+  if (!sample) return true;
+  const answer = await choose({
+    title: 'The code is still a sample',
+    message: `Whoever scans it gets ${sample.props.payload}`,
+    icon: 'qr-code-outline',
+    options: [
+      { label: 'Edit the code', value: 'edit' },
+      { label: 'Export anyway', value: 'export', variant: 'tinted' },
+    ],
+  });
+  if (answer === 'edit') editLayer(sample);
+  return answer === 'export';
+}
+
 const MENU = [
   { label: 'Save as Template', value: saveTemplate },
   { label: 'Save to Library', value: saveToLibrary, variant: 'neutral' },
@@ -48,10 +66,10 @@ export default function EditorActions() {
     await action?.(run);
   }
 
-  function exportDesign() {
+  async function exportDesign() {
     const { name, canvas } = useDesigner.getState();
     closeTool();
-    openExport(designSubject(name, canvas));
+    if (await isReadyToExport(canvas)) openExport(designSubject(name, canvas));
   }
 
   return (

@@ -8,16 +8,10 @@ import Notice from '../../components/Notice';
 import SceneView from '../../components/SceneView';
 import { MAX_PAGE_WIDTH, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
+import { verdictLook } from '../../utils/export/verdictLook';
 
 const HEIGHT_SHARES = { usual: 0.25, tall: 0.36 };
 const SIDE_PADDING = 4 * SPACE.lg + 2;
-
-function badgeOf(verdict) {
-  if (!verdict) return { label: 'Checking…', icon: 'scan-outline', tone: 'muted' };
-  return verdict.problems.length === 0
-    ? { label: 'Scans', icon: 'checkmark-circle', tone: 'success' }
-    : { label: 'May not scan', icon: 'warning', tone: 'warning' };
-}
 
 /** The file as it will look, its measurements, and what the scan check says about it. */
 export default function PreviewCard({
@@ -50,7 +44,7 @@ export default function PreviewCard({
         <AppText variant="caption" tone="muted" centered>
           {summary}
         </AppText>
-        <View aria-live="polite">{hasCodes ? <Badge {...badgeOf(verdict)} /> : null}</View>
+        <View aria-live="polite">{hasCodes ? <Badge {...verdictLook(verdict)} /> : null}</View>
       </Inline>
       {hasCodes && problems.length > 0 ? (
         <Notice tone="warning" message={problems.join('\n')}>

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTask } from '../../hooks/useTask';
+import { useVerdict, verdictOf } from '../../hooks/useVerdict';
 import { choose } from '../../stores/overlays';
-import { useVerdict, verdictOf } from './useVerdict';
 
 function askAbout({ problems, fix }) {
   const goOn = { label: 'Export anyway', value: 'export', variant: fix ? 'tinted' : 'primary' };

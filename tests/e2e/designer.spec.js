@@ -117,6 +117,7 @@ test('a design with no code has a custom size, a cropped photo and a motion', as
   await app.tap('Apply crop');
   await app.tap('Done');
 
+  await outwaitDoubleTap();
   await app.tap('Text');
   await typeText(app, 'Добро пожаловать');
   await app.tap('Motion');
@@ -184,6 +185,7 @@ test('a covered code is caught, and a saved template is reused without its paylo
   await app.tap('Open in Designer');
   expect(await layerNames(app, page)).toEqual(['QR code', 'Heart']);
   await app.tap('Export');
+  await app.tap('Export anyway');
   expect(await readCodes(await exportAs(app, 'PNG'))).toEqual(['https://example.com']);
 });
 

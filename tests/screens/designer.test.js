@@ -35,13 +35,21 @@ test('a drag that becomes a pinch is one undo step, and is saved', async () => {
 
   await send('onResponderGrant', [150, 150]);
   await send('onResponderMove', [170, 150]);
+  // The keyboard closes, and the stage grows under the finger.
+  const taller = { ...STAGE, height: STAGE.height + 0.001 };
+  await fireEvent(screen.getByTestId('stage'), 'layout', { nativeEvent: { layout: taller } });
   await send('onResponderStart', [170, 150], [270, 150]);
   await send('onResponderMove', [120, 150], [320, 150]);
   await send('onResponderMove', [0, 0]);
   await send('onResponderRelease');
 
   await act(saveDraft);
-  expect((await readCanvas('poster')).layers[0]).toMatchObject({ x: 20, y: 50, w: 400, h: 200 });
+  expect((await readCanvas('poster')).layers[0]).toMatchObject({
+    x: 20,
+    y: expect.closeTo(50),
+    w: 400,
+    h: 200,
+  });
 
   await fireEvent.press(screen.getByLabelText('Layers'));
   expect(screen.getByRole('radio', { name: 'Rectangle', checked: true })).toBeTruthy();

@@ -20,11 +20,6 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   findNodeHandle: (view) => (view ? 1 : null),
 }));
 
-// jest-expo leaves `import()` as it is, which jest cannot run.
-jest.mock('../../services/pixels/skia', () => ({
-  loadSkia: require('../../utils/once').once(require('../../services/pixels/canvasKit').skiaOn),
-}));
-
 const HIDDEN = { includeHiddenElements: true };
 const QR = { format: 'qr', payload: 'https://example.com' };
 const PICTURE_BOX = { x: 12, y: 12, width: 9, height: 9 };

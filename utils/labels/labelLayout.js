@@ -1,4 +1,5 @@
 import { CAPTION_LINE_HEIGHT, CAPTION_SIZE, LABEL_PADDING } from '../../constants/labels';
+import { clamp } from '../canvas/geometry';
 
 /** A caption goes beside its code when it gets at least this many ems there. */
 const MIN_SIDE_CAPTION_EMS = 6.5;
@@ -6,8 +7,6 @@ const MAX_SIDE_CAPTION_LINES = 4;
 
 /** A caption under its code takes a second line only on a label this many lines high. */
 const TWO_LINES_FROM = 8;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /**
  * Where a code and its caption go on a label, in millimetres: `{ codeBox, caption? }`, where

@@ -39,64 +39,86 @@ function Thumbnail({ layer, borderColor }) {
   );
 }
 
-const LayerRow = memo(function LayerRow({ layer, isSelected }) {
-  const { colors } = useTheme();
-  const { id, locked, hidden } = layer;
-  const name = layerName(layer);
-  const toggle = { size: 20, tone: 'muted', repeatable: true };
-  return (
-    <View style={styles.row}>
-      <Tappable
-        role="radio"
-        aria-checked={isSelected}
-        label={name}
-        onPress={() => selectLayer(id)}
-        style={styles.main}
-      >
-        <Thumbnail layer={layer} borderColor={isSelected ? colors.accent : BACKDROP} />
-        <AppText
-          variant="label"
-          tone={isSelected ? 'accent' : hidden ? 'muted' : 'text'}
-          numberOfLines={2}
-          style={styles.name}
+// A row does not show where its layer lies.
+const showsTheSame = (a, b) =>
+  a === b || ['id', 'props', 'w', 'h', 'locked', 'hidden'].every((field) => a[field] === b[field]);
+
+const LayerRow = memo(
+  function LayerRow({ layer }) {
+    const { colors } = useTheme();
+    const { id, locked, hidden } = layer;
+    const isSelected = useDesigner(({ selectedId }) => selectedId === id);
+    const name = layerName(layer);
+    const toggle = { size: 20, tone: 'muted', repeatable: true };
+    return (
+      <View style={styles.row}>
+        <Tappable
+          role="radio"
+          aria-checked={isSelected}
+          label={name}
+          onPress={() => selectLayer(id)}
+          style={styles.main}
         >
-          {name}
-        </AppText>
-      </Tappable>
-      <IconButton
-        {...toggle}
-        icon={hidden ? 'eye-off' : 'eye-outline'}
-        label={`${hidden ? 'Show' : 'Hide'} ${name}`}
-        active={hidden}
-        onPress={() => setFields(id, { hidden: !hidden })}
-      />
-      <IconButton
-        {...toggle}
-        icon={locked ? 'lock-closed' : 'lock-open-outline'}
-        label={`${locked ? 'Unlock' : 'Lock'} ${name}`}
-        active={locked}
-        onPress={() => setFields(id, { locked: !locked })}
-      />
-    </View>
-  );
-});
+          <Thumbnail layer={layer} borderColor={isSelected ? colors.accent : BACKDROP} />
+          <AppText
+            variant="label"
+            tone={isSelected ? 'accent' : hidden ? 'muted' : 'text'}
+            numberOfLines={2}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+        </Tappable>
+        <IconButton
+          {...toggle}
+          icon={hidden ? 'eye-off' : 'eye-outline'}
+          label={`${hidden ? 'Show' : 'Hide'} ${name}`}
+          active={hidden}
+          onPress={() => setFields(id, { hidden: !hidden })}
+        />
+        <IconButton
+          {...toggle}
+          icon={locked ? 'lock-closed' : 'lock-open-outline'}
+          label={`${locked ? 'Unlock' : 'Lock'} ${name}`}
+          active={locked}
+          onPress={() => setFields(id, { locked: !locked })}
+        />
+      </View>
+    );
+  },
+  (a, b) => showsTheSame(a.layer, b.layer),
+);
 
 const reversed = (layers) => layers.slice().reverse();
 
+function reorder(rows) {
+  editCanvas((canvas) => {
+    const byId = new Map(canvas.layers.map((layer) => [layer.id, layer]));
+    return withLayers(canvas, reversed(rows.map(({ id }) => byId.get(id))));
+  });
+}
+
+const List = memo(
+  function List({ layers }) {
+    return (
+      <ReorderList
+        data={reversed(layers)}
+        onChange={reorder}
+        labelOf={layerName}
+        renderItem={(layer) => <LayerRow layer={layer} />}
+        empty={
+          <Notice message="No layers yet. Add text, a sticker, a code, a photo or a shape below." />
+        }
+      />
+    );
+  },
+  ({ layers: a }, { layers: b }) =>
+    a.length === b.length && a.every((layer, z) => showsTheSame(layer, b[z])),
+);
+
 /** The layers from front to back. */
-export default function LayerListPanel({ layer: selected }) {
-  const layers = useDesigner(({ canvas }) => canvas.layers);
-  return (
-    <ReorderList
-      data={reversed(layers)}
-      onChange={(list) => editCanvas((canvas) => withLayers(canvas, reversed(list)))}
-      labelOf={layerName}
-      renderItem={(layer) => <LayerRow layer={layer} isSelected={layer.id === selected?.id} />}
-      empty={
-        <Notice message="No layers yet. Add text, a sticker, a code, a photo or a shape below." />
-      }
-    />
-  );
+export default function LayerListPanel() {
+  return <List layers={useDesigner(({ canvas }) => canvas.layers)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,88 +1,20 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 import AppText from '../../../components/AppText';
-import Chip from '../../../components/Chip';
-import IconButton from '../../../components/IconButton';
-import Inline from '../../../components/Inline';
 import Labelled from '../../../components/Labelled';
 import SliderField from '../../../components/SliderField';
-import { useTheme } from '../../../contexts/theme';
 import { useDesigner } from '../../../stores/designer';
 import { changeLayer, setFields } from '../../../stores/layerActions';
-import { times } from '../../../utils/canvas/geometry';
-import { aligned, moved, scaled } from '../../../utils/canvas/transforms';
-import ChoiceTile, { TileGrid } from '../ChoiceTile';
+import { scaled } from '../../../utils/canvas/transforms';
 import { pixels } from './formats';
+import { AlignTiles, NudgeButtons } from './PlacementFields';
 
-const NUDGES = [
-  { label: 'Nudge left', icon: 'arrow-back', direction: [-1, 0] },
-  { label: 'Nudge up', icon: 'arrow-up', direction: [0, -1] },
-  { label: 'Nudge down', icon: 'arrow-down', direction: [0, 1] },
-  { label: 'Nudge right', icon: 'arrow-forward', direction: [1, 0] },
-];
-const [FINE, COARSE] = [1, 10];
-
-const EDGES = [
-  { edge: 'left', label: 'Align left', across: 'flex-start' },
-  { edge: 'center', label: 'Align centre', across: 'center' },
-  { edge: 'right', label: 'Align right', across: 'flex-end' },
-  { edge: 'top', label: 'Align top', down: 'flex-start' },
-  { edge: 'middle', label: 'Align middle', down: 'center' },
-  { edge: 'bottom', label: 'Align bottom', down: 'flex-end' },
-];
-
-/** A page with a bar where the layer will go. */
-function AlignPicture({ across, down }) {
-  const { colors } = useTheme();
-  const page = { borderColor: colors.muted, alignItems: across, justifyContent: down };
-  return (
-    <View style={[styles.page, page]}>
-      <View style={[across ? styles.upright : styles.level, { backgroundColor: colors.accent }]} />
-    </View>
-  );
-}
-
-export default function PositionPanel({ layer: { id, x, y, w, h, rotation } }) {
-  const [stride, setStride] = useState(COARSE);
+const Sliders = memo(function Sliders({ id, w, h, rotation }) {
   const widest = useDesigner(({ canvas }) => Math.max(canvas.width, canvas.height));
   const longer = Math.max(w, h);
-  const align = (edge) =>
-    changeLayer(id, (layer) => aligned(layer, useDesigner.getState().canvas, edge));
-  const nudge = (direction) => changeLayer(id, (layer) => moved(layer, times(direction, stride)));
   const resize = (side) =>
     changeLayer(id, (layer) => scaled(layer, side / Math.max(layer.w, layer.h)), 'size');
-  const place = (
-    <AppText variant="caption" tone="muted">{`x ${Math.round(x)}, y ${Math.round(y)}`}</AppText>
-  );
-
   return (
     <>
-      <TileGrid label="Align">
-        {EDGES.map(({ edge, label, ...picture }) => (
-          <ChoiceTile key={edge} label={label} columns={6} onPress={() => align(edge)}>
-            <AlignPicture {...picture} />
-          </ChoiceTile>
-        ))}
-      </TileGrid>
-      <Labelled label="Nudge" aside={place}>
-        <Inline style={styles.spread}>
-          {NUDGES.map(({ direction, ...look }) => (
-            <IconButton
-              key={look.label}
-              {...look}
-              variant="filled"
-              repeatable
-              onPress={() => nudge(direction)}
-            />
-          ))}
-          <Chip
-            label={`By ${pixels(stride)}`}
-            style={styles.stride}
-            repeatable
-            onPress={() => setStride(stride === FINE ? COARSE : FINE)}
-          />
-        </Inline>
-      </Labelled>
       <SliderField
         label="Size"
         value={longer}
@@ -101,12 +33,20 @@ export default function PositionPanel({ layer: { id, x, y, w, h, rotation } }) {
       />
     </>
   );
-}
-
-const styles = StyleSheet.create({
-  spread: { justifyContent: 'space-between' },
-  stride: { minWidth: 96 },
-  page: { width: 24, height: 24, padding: 2, borderWidth: 1.5, borderRadius: 4 },
-  upright: { flex: 1, width: 6, borderRadius: 1 },
-  level: { height: 6, borderRadius: 1 },
 });
+
+export default function PositionPanel({ layer: { id, x, y, w, h, rotation } }) {
+  const place = (
+    <AppText variant="caption" tone="muted">{`x ${Math.round(x)}, y ${Math.round(y)}`}</AppText>
+  );
+
+  return (
+    <>
+      <AlignTiles id={id} />
+      <Labelled label="Nudge" aside={place}>
+        <NudgeButtons id={id} />
+      </Labelled>
+      <Sliders {...{ id, w, h, rotation }} />
+    </>
+  );
+}

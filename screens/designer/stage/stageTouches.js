@@ -1,6 +1,6 @@
 import {
   closeTool,
-  openTool,
+  editLayer,
   selectLayer,
   selectedLayerOf,
   useDesigner,
@@ -12,13 +12,15 @@ import { beginGesture, tappedLayer } from '../../../utils/canvas/gestures';
 
 const TAP_SLOP = 5;
 
+// The touch in progress. It outlives the handlers, which are made anew if the keyboard or a panel
+// resizes the stage under a finger.
+let origin;
+let startPoints;
+let follow;
+let isTap;
+
 /** The responder props that turn touches, or a mouse, on a stage of this size into edits. */
 export function stageTouches(stage) {
-  let origin;
-  let startPoints;
-  let follow;
-  let isTap;
-
   const pointsOf = ({ nativeEvent }) =>
     nativeEvent.touches.slice(0, 2).map(({ pageX, pageY }) => minus([pageX, pageY], origin));
 
@@ -57,7 +59,7 @@ export function stageTouches(stage) {
     const now = editor();
     const layer = tappedLayer(now, startPoints[0]);
     // A second tap opens the words of a text, or the content of a code.
-    if (layer && layer === now.selected) return openTool(`edit-${layer.type}`);
+    if (layer && layer === now.selected) return editLayer(layer);
     if (!layer) closeTool();
     return selectLayer(layer?.id ?? null);
   }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { closeTool, selectedLayerOf, useDesigner } from '../../../stores/designer';
 import Toolbar from './Toolbar';
 import ToolPanel from './ToolPanel';
@@ -8,7 +9,7 @@ import { LAYER_LIST, toolsFor } from './tools';
 export default function Dock() {
   const layer = useDesigner(selectedLayerOf);
   const toolId = useDesigner((design) => design.toolId);
-  const tools = toolsFor(layer);
+  const tools = useDesigner(useShallow((design) => toolsFor(selectedLayerOf(design))));
   const tool = [...tools, LAYER_LIST].find(({ id }) => id === toolId);
 
   // A tool stays open from layer to layer for as long as it applies.
@@ -20,7 +21,9 @@ export default function Dock() {
     <>
       {tool?.Panel ? <ToolPanel key={tool.id} tool={tool} layer={layer} /> : null}
       {tool?.Sheet ? <tool.Sheet layer={layer} onClose={closeTool} /> : null}
-      {tool?.usesKeyboard ? null : <Toolbar tools={tools} layer={layer} openId={toolId} />}
+      {tool?.usesKeyboard ? null : (
+        <Toolbar tools={tools} layerType={layer?.type} openId={toolId} />
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
@@ -9,6 +10,23 @@ import { closeTool } from '../../../stores/designer';
 
 const SHARE_OF_WINDOW = 0.38;
 
+const Header = memo(function Header({ title }) {
+  return (
+    <Inline style={styles.header}>
+      <AppText variant="rowTitle" role="heading" numberOfLines={1} style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton
+        icon="checkmark"
+        tone="accent"
+        size={24}
+        label="Close panel"
+        onPress={closeTool}
+      />
+    </Inline>
+  );
+});
+
 /** A tool's controls. Unlike a sheet, it leaves the canvas in view and in use. */
 export default function ToolPanel({ tool: { title, label, Panel, isShort, isList }, layer }) {
   const { colors } = useTheme();
@@ -19,18 +37,7 @@ export default function ToolPanel({ tool: { title, label, Panel, isShort, isList
   const height = isShort ? { maxHeight: room } : { height: room };
   return (
     <View style={[styles.panel, height, { backgroundColor: colors.card }]}>
-      <Inline style={styles.header}>
-        <AppText variant="rowTitle" role="heading" numberOfLines={1} style={styles.title}>
-          {title ?? label}
-        </AppText>
-        <IconButton
-          icon="checkmark"
-          tone="accent"
-          size={24}
-          label="Close panel"
-          onPress={closeTool}
-        />
-      </Inline>
+      <Header title={title ?? label} />
       {isList ? (
         <Panel layer={layer} />
       ) : (

@@ -1,21 +1,50 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import { tint } from '../../../constants/colors';
 import { RADIUS, SPACE } from '../../../constants/layout';
 import { useTheme } from '../../../contexts/theme';
-import { closeTool, openTool, selectLayer } from '../../../stores/designer';
+import { useToastFloor } from '../../../hooks/useToastFloor';
+import {
+  closeTool,
+  openTool,
+  selectLayer,
+  selectedLayerOf,
+  useDesigner,
+} from '../../../stores/designer';
 import { deleteLayer } from '../../../stores/layerActions';
 
-function ToolButton({ label, icon, tone = 'text', isOpen, style, onPress }) {
+const DONE = {
+  label: 'Done',
+  icon: 'checkmark-circle',
+  tone: 'accent',
+  run() {
+    closeTool();
+    selectLayer(null);
+  },
+};
+
+const DELETE = {
+  label: 'Delete',
+  icon: 'trash-outline',
+  tone: 'danger',
+  run: ({ id }) => deleteLayer(id),
+};
+
+const ToolButton = memo(function ToolButton({ tool, isOpen, style }) {
+  const { id, label, icon, tone = 'text', run } = tool;
   const { colors } = useTheme();
   const ink = isOpen ? 'accent' : tone;
+  const press = () =>
+    run ? run(selectedLayerOf(useDesigner.getState())) : openTool(isOpen ? null : id);
   return (
     <Tappable
       label={label}
-      aria-expanded={isOpen}
-      onPress={onPress}
+      aria-expanded={run ? undefined : isOpen}
+      onPress={press}
       style={[styles.button, isOpen && { backgroundColor: tint(colors.accent) }, style]}
     >
       <Icon name={icon} size={22} tone={ink} />
@@ -24,53 +53,44 @@ function ToolButton({ label, icon, tone = 'text', isOpen, style, onPress }) {
       </AppText>
     </Tappable>
   );
-}
+});
 
-function deselect() {
-  closeTool();
-  selectLayer(null);
-}
-
-export default function Toolbar({ tools, layer, openId }) {
+/** The tools of the selected layer of `layerType`, or with none selected, those of the canvas. */
+export default memo(function Toolbar({ tools, layerType, openId }) {
   const { colors } = useTheme();
+  const onLayout = useToastFloor(useSafeAreaInsets().bottom);
   const edge = { borderColor: colors.border };
+  // One button in both states, so that a double tap on Done does not add a text.
+  const [first, ...rest] = layerType ? [DONE, ...tools] : tools;
   return (
-    <View style={[styles.bar, edge, { backgroundColor: colors.card }]}>
-      {layer ? (
-        <View style={[styles.start, edge]}>
-          <ToolButton label="Done" icon="checkmark-circle" tone="accent" onPress={deselect} />
-        </View>
-      ) : null}
+    <View style={[styles.bar, edge, { backgroundColor: colors.card }]} onLayout={onLayout}>
+      <View style={layerType ? [styles.start, edge] : styles.shared}>
+        <ToolButton tool={first} />
+      </View>
       <ScrollView
-        key={layer?.type}
+        key={layerType}
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={{ flexGrow: rest.length }}
         contentContainerStyle={styles.tools}
       >
-        {tools.map(({ id, label, icon, run }) => (
+        {rest.map((tool) => (
           <ToolButton
-            key={id}
-            label={label}
-            icon={icon}
-            isOpen={run ? undefined : id === openId}
-            style={layer ? styles.roomy : styles.shared}
-            onPress={() => (run ? run(layer) : openTool(id === openId ? null : id))}
+            key={tool.id}
+            tool={tool}
+            isOpen={tool.id === openId}
+            style={layerType ? styles.roomy : styles.shared}
           />
         ))}
       </ScrollView>
-      {layer ? (
+      {layerType ? (
         <View style={[styles.end, edge]}>
-          <ToolButton
-            label="Delete"
-            icon="trash-outline"
-            tone="danger"
-            onPress={() => deleteLayer(layer.id)}
-          />
+          <ToolButton tool={DELETE} />
         </View>
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingVertical: SPACE.xs, borderTopWidth: 1 },

@@ -51,7 +51,7 @@ export async function openCrowdedDesign(page, count) {
     'canvas-crowd': { version: 1, canvas },
   });
   await page.goto('/designer?id=crowd');
-  await page.getByLabel('Scan check: Scans').waitFor({ timeout: 60_000 });
+  await page.getByLabel('Scan check: Sample code').waitFor({ timeout: 60_000 });
 }
 
 /** Gives a function that reads how many milliseconds of script the page has run. */

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { CHECK_DELAY_MS } from '../../constants/codes';
-import { isCancelled } from '../../utils/tasks';
+import { CHECK_DELAY_MS } from '../constants/codes';
+import { isCancelled } from '../utils/tasks';
 
 /** Runs a scan check. One that breaks is a warning like any other, so it never blocks an export. */
 export const verdictOf = (check, task) =>
@@ -10,7 +10,7 @@ export const verdictOf = (check, task) =>
   });
 
 /** The verdict of `check(task)` once changes have paused, and undefined until then. */
-export function useVerdict(check) {
+export function useVerdict(check, delayMs = CHECK_DELAY_MS) {
   const [result, setResult] = useState({});
 
   useEffect(() => {
@@ -18,15 +18,12 @@ export function useVerdict(check) {
     const controller = new AbortController();
     const { signal } = controller;
     const show = (verdict) => !signal.aborted && setResult({ check, verdict });
-    const timer = setTimeout(
-      () => verdictOf(check, { signal }).then(show, () => {}),
-      CHECK_DELAY_MS,
-    );
+    const timer = setTimeout(() => verdictOf(check, { signal }).then(show, () => {}), delayMs);
     return () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [check]);
+  }, [check, delayMs]);
 
   const isCurrent = check !== undefined && result.check === check;
   return { verdict: isCurrent ? result.verdict : undefined, lastVerdict: result.verdict };
