@@ -3,6 +3,7 @@ import EmptyState from '../../components/EmptyState';
 import IconTile from '../../components/IconTile';
 import ListCard from '../../components/ListCard';
 import SwipeList from '../../components/SwipeList';
+import { useSearch } from '../../hooks/useSearch';
 import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { deleteNote } from '../../stores/noteActions';
 import { notes } from '../../stores/notes';
@@ -13,6 +14,7 @@ export default function NoteList({ query, header }) {
   const router = useRouter();
   const clearance = useTabBarClearance();
   const allNotes = notes.useAll();
+  const { rows } = useSearch(searchNotes, allNotes, query);
 
   function renderNote(note) {
     const { title, preview } = describeNote(note);
@@ -40,7 +42,7 @@ export default function NoteList({ query, header }) {
 
   return (
     <SwipeList
-      data={searchNotes(allNotes, query)}
+      data={rows}
       header={header}
       empty={empty}
       renderItem={renderNote}
