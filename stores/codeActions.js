@@ -1,7 +1,7 @@
 import { newId } from '../services/random';
 import { qrOverflow } from '../utils/codes/qrCapacity';
 import { pruneHistory, withoutHistory } from '../utils/library/history';
-import { parsePayload } from '../utils/payloads/parsePayload';
+import { parsePayload } from '../utils/payloads/contentTypes';
 import { DEFAULT_STYLE } from '../utils/records/codeItem';
 import { now } from '../utils/records/fields';
 import { codes } from './codes';

@@ -4,7 +4,7 @@ import Card from '../../components/Card';
 import CodePreview from '../../components/CodePreview';
 import SceneView from '../../components/SceneView';
 import { useLoaded } from '../../hooks/useLoaded';
-import { subjectOf } from './subjectOf';
+import { subjectOfCode } from '../../stores/subjectOfCode';
 
 const LONG_SIDE = 240;
 const PAGE_AND_CARD_PADDING = 64;
@@ -13,7 +13,7 @@ const PAGE_AND_CARD_PADDING = 64;
 export default function CodeArtwork({ code }) {
   const wide = Math.min(useWindowDimensions().width - PAGE_AND_CARD_PADDING, 360);
   const { value: design } = useLoaded(
-    useCallback(async () => code.templateId && (await subjectOf(code)).sceneAt(0), [code]),
+    useCallback(async () => code.templateId && (await subjectOfCode(code)).sceneAt(0), [code]),
   );
   const size = code.kind === 'qr' ? { width: LONG_SIDE } : { width: wide, height: wide / 2 };
   return (

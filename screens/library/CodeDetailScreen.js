@@ -8,13 +8,13 @@ import PayloadDetails from '../../components/PayloadDetails';
 import { useGoBack } from '../../hooks/useGoBack';
 import { useOpenExport } from '../../hooks/useOpenExport';
 import { codes } from '../../stores/codes';
+import { subjectOfCode } from '../../stores/subjectOfCode';
 import { CODE_FORMATS } from '../../utils/codes/formats';
 import { titleOf } from '../../utils/library/filters';
 import CodeArtwork from './CodeArtwork';
 import CodeOptions from './CodeOptions';
 import { deleteCode } from './deleteCode';
 import StarButton from './StarButton';
-import { subjectOf } from './subjectOf';
 
 export default function CodeDetailScreen() {
   const { id } = useLocalSearchParams();
@@ -56,7 +56,7 @@ export default function CodeDetailScreen() {
         title="Export"
         icon="share-outline"
         grow
-        onPress={async () => openExport(await subjectOf(code))}
+        onPress={async () => openExport(await subjectOfCode(code))}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { notificationAsync } from 'expo-haptics';
 import { AppState, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useScanGate } from '../../components/camera/useScanGate';
 import ScannerScreen from '../../screens/scan/ScannerScreen';
 import ScanResultScreen from '../../screens/scan/ScanResultScreen';
 import { encrypt } from '../../services/cipher/cipher';
@@ -165,4 +166,13 @@ test('an encrypted code opens through the phone’s cipher', async () => {
   await tap('Open map');
   expect(openLink.mock.calls[0][0]).toMatch(Platform.OS === 'ios' ? /^maps:/ : /^geo:/);
   expect(scans()).toEqual([['qr', payload]]);
+});
+
+test('a code that is passed over is not felt', async () => {
+  notificationAsync.mockClear();
+  const onCode = jest.fn(() => false);
+  const { result } = await renderHook(() => useScanGate({ isListening: true, onCode }));
+  await result.current(EVENTS.card);
+  expect(onCode).toHaveBeenCalledTimes(1);
+  expect(notificationAsync).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import { MARGIN, MODULES, SAMPLES, SAMPLES_PER_MODULE } from './eanModel';
 // Perspective and curved packs move bars from their even places. A warp is that shift, in
 // modules, at evenly spaced knots from one end of the code to the other.
 
-export const KNOTS = 9;
+const KNOTS = 9;
 
 /** `lean` is the shift that perspective gives, and `curve` the one that a can gives. */
 export const smoothWarp = ([start, end, lean, curve]) =>
