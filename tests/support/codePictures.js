@@ -28,4 +28,24 @@ async function deskWith(width, height, pictures) {
   return sharp(await desk.composite(pictures).png({ compressionLevel: 1 }).toBuffer());
 }
 
-module.exports = { codePng, deskWith };
+/** A 12 MP JPEG of a page full of print, with small codes on it: `[[format, text, left, top]]`. */
+async function printedPhotoWith(codes) {
+  const words = 'Lorem ipsum dolor sit amet. '.repeat(5);
+  const lines = Array.from(
+    { length: 60 },
+    (_, line) => `<text x="150" y="${200 + 60 * line}" font-size="40">${words}</text>`,
+  );
+  const print = Buffer.from(`<svg width="3000" height="4000">${lines.join('')}</svg>`);
+  const pictures = codes.map(async ([format, text, left, top]) => ({
+    input: await codePng(format, text, { scale: 2 }),
+    left,
+    top,
+  }));
+  const page = sharp({ create: { width: 3000, height: 4000, channels: 3, background: '#EEE' } });
+  return page
+    .composite([{ input: print }, ...(await Promise.all(pictures))])
+    .jpeg()
+    .toBuffer();
+}
+
+module.exports = { codePng, deskWith, printedPhotoWith };

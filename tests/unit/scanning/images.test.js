@@ -3,7 +3,7 @@ import { decode, decodeAll } from '../../../services/codeScanner/codeScanner';
 import { saveMedia } from '../../../services/files/media';
 import { CODE_FORMATS } from '../../../utils/codes/formats';
 import { boundsOf, trustedCodes } from '../../../utils/scanning/foundCodes';
-import { codePng, deskWith } from '../../support/codePictures';
+import { codePng, deskWith, printedPhotoWith } from '../../support/codePictures';
 
 const VALUES = {
   qr: 'Чай 茶 🍵',
@@ -77,23 +77,7 @@ test('a thorough search of a large photo also finds a tiny code', async () => {
   expect(await textsIn(desk, { isThorough: true })).toEqual(['large', 'tiny']);
 });
 
-/** A 12 MP photo of a page full of print, with small codes on it. */
-async function pageWith(codes) {
-  const lines = Array.from(
-    { length: 60 },
-    (_, line) =>
-      `<text x="150" y="${200 + 60 * line}" font-size="40">${'Lorem ipsum dolor sit amet. '.repeat(5)}</text>`,
-  );
-  const print = Buffer.from(`<svg width="3000" height="4000">${lines.join('')}</svg>`);
-  const pictures = codes.map(async ([format, text, left, top]) => ({
-    input: await codePng(format, text, { scale: 2 }),
-    left,
-    top,
-  }));
-  const page = sharp({ create: { width: 3000, height: 4000, channels: 3, background: '#EEE' } });
-  const layers = [{ input: print }, ...(await Promise.all(pictures))];
-  return saveMedia(await page.composite(layers).jpeg().toBuffer(), 'jpg');
-}
+const pageWith = async (codes) => saveMedia(await printedPhotoWith(codes), 'jpg');
 
 test('a small barcode on a large page of print is found, and placed, by the first search', async () => {
   const [code] = await decodeAll(await pageWith([['ean13', VALUES.ean13, 2100, 3300]]));
