@@ -11,7 +11,7 @@ import ReorderList from '../../components/ReorderList';
 import Tappable from '../../components/Tappable';
 import { RADIUS, SPACE } from '../../constants/layout';
 import { useTheme } from '../../contexts/theme';
-import { showUndoToast } from '../../stores/overlays';
+import { hideToast, showUndoToast } from '../../stores/overlays';
 import { editPage, removePages, setPages, setScanStatus } from '../../stores/scanActions';
 import { turnClockwise } from '../../utils/documents/corners';
 import { countOf } from '../../utils/words';
@@ -35,13 +35,20 @@ export default function PageReview({ scan, onImport }) {
       ),
     );
 
+  // A toast about this list would cover the controls of what opens next.
+  function adjust(page) {
+    hideToast();
+    router.push({ pathname: '/scan-page', params: { scan: id, page: page.id } });
+  }
+
+  function openExport() {
+    hideToast();
+    setExporting(true);
+  }
+
   const renderPage = (page, index) => (
     <>
-      <Tappable
-        label={`Adjust page ${index + 1}`}
-        onPress={() => router.push({ pathname: '/scan-page', params: { scan: id, page: page.id } })}
-        style={styles.page}
-      >
+      <Tappable label={`Adjust page ${index + 1}`} onPress={() => adjust(page)} style={styles.page}>
         <PagePicture page={page} style={[styles.thumbnail, { backgroundColor: colors.field }]} />
         <View style={styles.words}>
           <AppText variant="rowTitle">Page {index + 1}</AppText>
@@ -85,9 +92,7 @@ export default function PageReview({ scan, onImport }) {
         ) : null
       }
       footer={
-        hasPages ? (
-          <Button grow icon="share-outline" title="Export" onPress={() => setExporting(true)} />
-        ) : null
+        hasPages ? <Button grow icon="share-outline" title="Export" onPress={openExport} /> : null
       }
     >
       <ReorderList

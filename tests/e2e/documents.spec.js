@@ -91,6 +91,9 @@ test('pages from the camera are reordered, rotated and deleted, and survive a re
   await app.tap('Move page 2 up');
   await app.tap('Delete page 2');
   await expect(app.heading('1 page')).toBeVisible();
+  await app.tap('Export');
+  await expect(app.heading('Export scan')).toBeVisible();
+  expect(await app.text('Page deleted').count()).toBe(0);
   await page.waitForTimeout(1000);
 
   await app.open('/scan-document');
