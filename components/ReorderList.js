@@ -1,3 +1,4 @@
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import ReorderableList, { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../constants/layout';
@@ -5,7 +6,7 @@ import { useTheme } from '../contexts/theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-function ReorderRow({ label, onMoveUp, children }) {
+const ReorderRow = memo(function ReorderRow({ item, index, label, renderItem, move }) {
   const { colors } = useTheme();
   const startDrag = useReorderableDrag();
   return (
@@ -13,24 +14,23 @@ function ReorderRow({ label, onMoveUp, children }) {
       <Pressable aria-label={`Drag ${label}`} onPressIn={startDrag} style={styles.handle}>
         <Icon name="reorder-three" size={24} tone="muted" />
       </Pressable>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>{renderItem(item, index)}</View>
       <IconButton
         icon="arrow-up"
         size={20}
         tone="muted"
         label={`Move ${label} up`}
-        disabled={!onMoveUp}
+        disabled={index === 0}
         repeatable
-        onPress={onMoveUp}
+        onPress={() => move(index, index - 1)}
       />
     </View>
   );
-}
+});
 
 /**
  * Rows that are reordered by their handle, or by a button for those who can't drag. `onChange` gets
- * the whole new list. `renderItem(item, index)` fills a horizontal row; items need an `id`. A smaller
- * `windowSize` mounts fewer rows, but a row dragged further than half of it is unmounted on the way.
+ * the whole new list. `renderItem(item, index)` fills a horizontal row; items need an `id`.
  */
 export default function ReorderList({
   data,
@@ -40,27 +40,25 @@ export default function ReorderList({
   header,
   footer,
   empty,
-  windowSize,
 }) {
-  const move = (from, to) => onChange(reorderItems(data, from, to));
+  // With a steady `move` and a steady `renderItem`, only the rows that change render.
+  const latest = useRef();
+  useEffect(() => {
+    latest.current = (from, to) => onChange(reorderItems(data, from, to));
+  });
+  const move = useCallback((from, to) => latest.current(from, to), []);
   return (
     <ReorderableList
       data={data}
       keyExtractor={(item) => item.id}
       onReorder={({ from, to }) => move(from, to)}
       renderItem={({ item, index }) => (
-        <ReorderRow
-          label={labelOf(item, index)}
-          onMoveUp={index > 0 ? () => move(index, index - 1) : null}
-        >
-          {renderItem(item, index)}
-        </ReorderRow>
+        <ReorderRow {...{ item, index, renderItem, move }} label={labelOf(item, index)} />
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
-      windowSize={windowSize}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />

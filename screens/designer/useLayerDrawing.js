@@ -11,6 +11,9 @@ const crossedBox = (w, h) => [
   }),
 ];
 
+// So that a layer whose view is mounted anew does not blink.
+const lastDrawn = new WeakMap();
+
 /** A layer's `{ w, h, bleed, nodes }`. The last one stays until the next is ready. */
 export function useLayerDrawing({ type, w, h, props }) {
   const draw = useCallback(async () => {
@@ -19,7 +22,8 @@ export function useLayerDrawing({ type, w, h, props }) {
       .catch(() => crossedBox(w, h));
     // Swashes and accents reach a little past their line.
     const bleed = type === 'text' ? Math.min(props.size, h) / 2 : 0;
-    return { w, h, bleed, nodes };
+    lastDrawn.set(props, { w, h, bleed, nodes });
+    return lastDrawn.get(props);
   }, [type, w, h, props]);
-  return useLoaded(draw).value;
+  return useLoaded(draw).value ?? lastDrawn.get(props);
 }

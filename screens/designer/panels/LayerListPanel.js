@@ -89,6 +89,8 @@ const LayerRow = memo(
   (a, b) => showsTheSame(a.layer, b.layer),
 );
 
+const renderRow = (layer) => <LayerRow layer={layer} />;
+
 const reversed = (layers) => layers.slice().reverse();
 
 function reorder(rows) {
@@ -105,7 +107,7 @@ const List = memo(
         data={reversed(layers)}
         onChange={reorder}
         labelOf={layerName}
-        renderItem={(layer) => <LayerRow layer={layer} />}
+        renderItem={renderRow}
         empty={
           <Notice message="No layers yet. Add text, a sticker, a code, a photo or a shape below." />
         }
