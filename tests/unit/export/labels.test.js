@@ -28,7 +28,7 @@ function readForm(changes, codeCount = 1) {
 }
 
 // The first label's corner and the pitch, in mm, from the gLabels template database. It has no
-// Avery 22806, whose figures are the 5/8 in margins that several other label printers use.
+// Avery 22806, whose figures are the 5/8 in margins that other open-source label printers use.
 const PUBLISHED = [
   ['Avery L7160', 'a4', 0, [7.48, 15.49], [66.04, 38.1]],
   ['Avery L7165', 'a4', 1, [4.67, 13.04], [101.64, 67.73]],
