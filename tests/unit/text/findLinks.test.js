@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parsePayload } from '../../../utils/payloads/parsePayload';
+import { parsePayload } from '../../../utils/payloads/contentTypes';
 import { findLinks } from '../../../utils/text/findLinks';
 
 const payloadsIn = (text) => findLinks(text).map((link) => link.payload);

@@ -1,1 +1,0 @@
-export { parsePayload } from './contentTypes';
