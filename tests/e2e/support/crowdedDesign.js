@@ -1,4 +1,5 @@
 import { crowdedCanvas } from '../../support/sampleCanvases';
+import { storeDocuments } from './sandbox';
 
 const DRAG_FRAMES = 60;
 
@@ -19,19 +20,6 @@ export function watchLayerRenders() {
   };
 }
 
-/** Runs in the page, and writes documents where the web build keeps them. */
-function store(documents) {
-  return new Promise((resolve) => {
-    indexedDB.open('qr-code-pdf-tool').onsuccess = ({ target }) => {
-      const writing = target.result.transaction('files', 'readwrite');
-      for (const [key, value] of Object.entries(documents)) {
-        writing.objectStore('files').put(new Blob([JSON.stringify(value)]), `records/${key}.json`);
-      }
-      writing.oncomplete = () => resolve();
-    };
-  });
-}
-
 /** Opens a saved design of `count` layers, with a QR code on top in the middle. */
 export async function openCrowdedDesign(page, count) {
   const canvas = crowdedCanvas(count);
@@ -46,7 +34,7 @@ export async function openCrowdedDesign(page, count) {
   };
   await page.goto('/designer');
   await page.getByRole('heading', { name: 'New design' }).waitFor();
-  await page.evaluate(store, {
+  await storeDocuments(page, {
     designs: { version: 1, items: [design] },
     'canvas-crowd': { version: 1, canvas },
   });

@@ -9,12 +9,18 @@ function write(entries) {
   });
 }
 
-/** Stores `{ key: items }` as collections, for the next start. The app must have been opened once. */
-export const storeCollections = (page, collections) =>
+/** Stores `{ key: document }`, for the next start. The app must have been opened once. */
+export const storeDocuments = (page, documents) =>
   page.evaluate(
     write,
-    Object.entries(collections).map(([key, items]) => [
-      `records/${key}.json`,
-      JSON.stringify({ version: 1, items }),
-    ]),
+    Object.entries(documents).map(([key, value]) => [`records/${key}.json`, JSON.stringify(value)]),
+  );
+
+/** Stores `{ key: items }` as collections. */
+export const storeCollections = (page, collections) =>
+  storeDocuments(
+    page,
+    Object.fromEntries(
+      Object.entries(collections).map(([key, items]) => [key, { version: 1, items }]),
+    ),
   );
