@@ -72,6 +72,7 @@ module.exports = {
   projects: [
     inNode('node', 'unit'),
     inNode('interop', 'interop'),
+    inNode('phones', 'phones'),
     onPhone('ios'),
     onPhone('android'),
   ],
