@@ -6,7 +6,8 @@ import { embedPicture } from './pdfPicture';
 // A scene or picture that a document shows many times is stored in it once.
 const embeddedIn = new WeakMap();
 
-async function embedScene(doc, scene) {
+/** The reference of a form that draws the scene. */
+export async function embedScene(doc, scene) {
   if (!embeddedIn.has(doc)) embeddedIn.set(doc, { forms: new WeakMap(), images: new Map() });
   const { forms, images } = embeddedIn.get(doc);
   if (!forms.has(scene)) {

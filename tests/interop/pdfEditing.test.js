@@ -1,3 +1,4 @@
+import { PDFDocument, PDFName, rgb } from 'pdf-lib';
 import { newPdf } from '../../services/export/sceneToPdf';
 import { shapeLine } from '../../services/fonts/shapeLine';
 import { drawRun } from '../../services/pdf/embedFont';
@@ -100,6 +101,93 @@ describe.each([1, 2, 3, 4])('turned and cropped page %i', (page) => {
       at(0.62, 0.98),
       at(0.98, 0.98),
     ]).toEqual(['255,255,255', '255,0,0', '0,0,255', '0,0,255', '0,0,255']);
+  });
+});
+
+describe('a stamp over an annotation', () => {
+  const [RED, GREEN, BLUE] = ['255,0,0', '0,255,0', '0,0,255'];
+  const PLACE = { x: 0.5, y: 0.5, width: 0.3, height: 0.2 };
+
+  /** Its right half is clear. */
+  const halfFilled = (fill) => ({
+    width: 10,
+    height: 10,
+    nodes: [pathNode(rectPath(0, 0, 5, 10), { fill })],
+  });
+
+  function addField(doc, [page]) {
+    const field = doc.getForm().createTextField('name');
+    field.setText('Ada');
+    field.addToPage(page, {
+      x: 100,
+      y: 200,
+      width: 280,
+      height: 60,
+      backgroundColor: rgb(0, 0, 1),
+    });
+    field.setFontSize(10);
+  }
+
+  function addRedrawnField(doc, pages) {
+    addField(doc, pages);
+    doc.getForm().acroForm.dict.set(PDFName.of('NeedAppearances'), doc.context.obj(true));
+  }
+
+  function addBox({ context }, [page]) {
+    const box = {
+      Type: 'Annot',
+      Subtype: 'Square',
+      Rect: [100, 200, 380, 260],
+      IC: [0, 0, 1],
+      F: 4,
+    };
+    page.node.addAnnot(context.register(context.obj(box)));
+  }
+
+  /** The colours under each half of the stamp: in poppler, in print and in the app. */
+  async function colorsIn(path) {
+    const pictures = [
+      programs.popplerPicture(path, 1, 72),
+      programs.popplerPrint(path, 1),
+      await pictureOf(path, 1, { size: { width: 400 } }),
+    ];
+    const colors = await Promise.all(pictures.map(colorsOf));
+    return colors.map(({ at }) => [at(230, 380).join(), at(290, 380).join()]);
+  }
+
+  describe.each([
+    ['a filled field', addField],
+    ['a field that viewers draw anew', addRedrawnField],
+    ['a coloured box', addBox],
+  ])('%s', (_, change) => {
+    let stamped;
+    beforeAll(async () => {
+      const path = await onDisk(samples.labelledPdf('A', 2, change));
+      stamped = await checked(await addImage(path, 1, PLACE, halfFilled('#FF0000')));
+    });
+
+    test('is under it, after a split too', async () => {
+      const part = await checked((await split(stamped, [{ first: 1, last: 1 }]))[0]);
+      for (const path of [stamped, part]) {
+        expect(await colorsIn(path)).toEqual(Array(3).fill([RED, BLUE]));
+      }
+    });
+
+    test('and the first stamp are under a second', async () => {
+      const again = await checked(await addImage(stamped, 1, PLACE, halfFilled('#00FF00')));
+      expect(await colorsIn(again)).toEqual(Array(3).fill([GREEN, BLUE]));
+    });
+  });
+
+  test('leaves a field its value, and adds nothing where it touches none', async () => {
+    const path = await onDisk(samples.labelledPdf('A', 1, addField));
+    const over = await addImage(path, 1, PLACE, halfFilled('#FF0000'));
+    expect((await PDFDocument.load(over.bytes)).getForm().getTextField('name').getText()).toBe(
+      'Ada',
+    );
+    expect(await textOf(await onDisk(over.bytes), 1)).toBe(await textOf(path, 1));
+    const apart = await addImage(path, 1, { ...PLACE, y: 0 }, halfFilled('#FF0000'));
+    expect((await PDFDocument.load(apart.bytes)).getPage(0).node.Annots().size()).toBe(1);
   });
 });
 

@@ -26,6 +26,14 @@ export const popplerPicture = (path, page, dotsPerInch = 144) =>
     path,
   ]);
 
+/** A PNG of a page as it is printed: without what is only for the screen. */
+export const popplerPrint = (path, page) =>
+  run(
+    'pdftoppm',
+    ['-png', '-r', '72', '-'],
+    run('pdftocairo', ['-pdf', '-f', `${page}`, '-l', `${page}`, path, '-']),
+  );
+
 /** The rows that `pdfimages -list` prints, one for each picture drawn. */
 export const popplerImages = (path) =>
   String(run('pdfimages', ['-list', path]))

@@ -1,5 +1,5 @@
 import { PAGE_PICTURE } from '../../constants/pdf';
-import { compose } from '../scene/matrix';
+import { compose, transformPoint } from '../scene/matrix';
 import { fitScene } from '../scene/nodes';
 
 // A region is { x, y, width, height } in shares of a page as it is viewed, from its top left.
@@ -60,5 +60,9 @@ export function stampMatrix({ box: [left, bottom, right, top], rotate }, region,
   const [width, height] = turns % 2 === 0 ? sides : sides.reverse();
   return compose(fromView, fitScene(scene, regionIn({ width, height }, region)).matrix);
 }
+
+/** The PDF rectangle that a scene fills under its `stampMatrix`. */
+export const stampBox = (matrix, { width, height }) =>
+  ordered([...transformPoint(matrix, [0, 0]), ...transformPoint(matrix, [width, height])]);
 
 export const shareOf = (page, { x, y }) => ({ x: x / page.width, y: y / page.height });

@@ -1,11 +1,11 @@
 import { PDFArray, PDFPage, PDFPageLeaf, decodePDFRawStream, mergeIntoTypedArray } from 'pdf-lib';
 import { unpairedStates } from '../../../utils/pdf/contentStream';
 import { unreadable } from '../../../utils/pdf/errors';
-import { stampMatrix, visibleBox } from '../../../utils/pdf/pageBoxes';
-import { transformPoint } from '../../../utils/scene/matrix';
-import { drawSceneOnPage } from '../../export/sceneToPdf';
+import { stampBox, stampMatrix, visibleBox } from '../../../utils/pdf/pageBoxes';
+import { drawOnPage, embedScene } from '../../export/sceneToPdf';
 import { clearEmptyFields } from './clearFields';
 import { dictAt, name, numbersAt, valueAt } from './objects';
+import { raiseStamp } from './raiseStamp';
 import { savePdf } from './savePdf';
 import { drawingsOf } from './usedResources';
 
@@ -55,14 +55,10 @@ export async function stampPage({ doc, pages, losses }, number, rect, scene, tas
   const rotate = valueAt(page.node, 'Rotate')?.asNumber?.() ?? 0;
   const matrix = stampMatrix({ box, rotate }, rect, scene);
   pairStates(page.node);
-  await drawSceneOnPage(doc, page, scene, matrix);
-  const corners = [
-    [0, 0],
-    [scene.width, scene.height],
-  ];
-  clearEmptyFields(
-    page.node,
-    corners.flatMap((corner) => transformPoint(matrix, corner)),
-  );
+  const art = await embedScene(doc, scene);
+  await drawOnPage(page, art, matrix);
+  const stamp = { art, matrix, box: stampBox(matrix, scene) };
+  clearEmptyFields(page.node, stamp.box);
+  raiseStamp(page, stamp);
   return { bytes: await savePdf(doc, task), pageCount: pages.length, losses };
 }

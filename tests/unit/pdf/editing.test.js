@@ -191,7 +191,7 @@ test('a stamp over a digital signature leaves its look', async () => {
   expect(`${(await PDFDocument.load(bytes)).getPage(0).node.Annots().lookup(0)}`).toContain('/AP');
 });
 
-test('a stamp shows through an empty form field, and leaves other fields as they look', async () => {
+test('a stamp shows over form fields, and leaves those apart from it as they look', async () => {
   const source = samples.labelledPdf('A', 1, (doc, [page]) => {
     const box = (y) => ({ x: 300, y, width: 100, height: 40, backgroundColor: rgb(0, 0, 1) });
     const [empty, filled, apart] = ['a', 'b', 'c'].map((key) => doc.getForm().createTextField(key));
@@ -202,7 +202,7 @@ test('a stamp shows through an empty form field, and leaves other fields as they
   });
   const stamped = await onDisk((await addImage(await onDisk(source), 1, CORNER, BOX)).bytes);
   const { at } = await colorsOf(await pictureOf(stamped, 1, { size: { width: 400 } }));
-  expect([550, 510, 390].map((y) => at(380, y).join())).toEqual(['255,0,0', '0,0,255', '0,0,255']);
+  expect([550, 510, 390].map((y) => at(380, y).join())).toEqual(['255,0,0', '255,0,0', '0,0,255']);
 });
 
 describe('what a new file loses', () => {
