@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { tempFile } from '../../services/files/media';
 import { openLink } from '../../services/sharing/links';
-import { copyText, shareFile, shareText } from '../../stores/deliver';
+import { shareWithoutKeeping } from '../../services/sharing/sharing';
+import { copyText, shareText } from '../../stores/deliver';
 import { confirm } from '../../stores/overlays';
 import { safeFileName } from '../../utils/export/fileNames';
 import Button from '../Button';
@@ -23,7 +23,8 @@ async function openWithCare(link, warnings = []) {
 async function perform({ open, warnings, copy, card }) {
   if (open) await openWithCare(open, warnings);
   else if (copy) await copyText(copy);
-  else await shareFile(await tempFile(safeFileName(card.name, 'vcf'), card.text));
+  // The card may have been decrypted.
+  else await shareWithoutKeeping(safeFileName(card.name, 'vcf'), card.text);
 }
 
 /** The content type's own `actions`, the first standing out, then Copy and Share. */

@@ -1,14 +1,15 @@
 import { Directory } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { AppError } from '../../utils/AppError';
 import { mimeTypeOf } from '../../utils/mimeTypes';
 import { unusedName } from '../../utils/unusedName';
 import * as files from '../files/files';
-import { newTempPath } from '../files/media';
+import { newTempPath, tempFile } from '../files/media';
 
 const COPY_CHUNK_BYTES = 4 * 1024 * 1024;
+const READING_GRACE_MS = 60_000;
 
 export const canSaveToPhotos = true;
 
@@ -26,6 +27,24 @@ async function uriUnderName({ name, location }) {
 
 export const shareFile = async (file) =>
   shareAsync(await uriUnderName(file), { mimeType: mimeTypeOf(file.name), dialogTitle: file.name });
+
+/** Shares text as a file that is not to stay on the device. */
+export async function shareWithoutKeeping(name, text) {
+  const file = await tempFile(name, text);
+  let isHandedOver = false;
+  try {
+    await shareFile(file);
+    isHandedOver = true;
+  } finally {
+    // iOS answers once the chosen app has the file. Android answers when the user is back, and the
+    // chosen app may still be reading it. Should the timer's removal fail, the next start clears it.
+    if (isHandedOver && Platform.OS === 'android') {
+      setTimeout(() => files.remove(file.location).catch(() => {}), READING_GRACE_MS);
+    } else {
+      await files.remove(file.location);
+    }
+  }
+}
 
 async function pickFolder() {
   try {

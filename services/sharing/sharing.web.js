@@ -2,6 +2,8 @@ import { uriOf } from '../files/files';
 
 // Chromium drops downloads that start more than ten to the second.
 const DOWNLOAD_GAP_MS = 150;
+// Safari reads a download only once the user has allowed it.
+const READING_GRACE_MS = 60_000;
 
 export const canSaveToPhotos = false;
 
@@ -12,12 +14,21 @@ export const shareText = (text) =>
     if (error.name !== 'AbortError') throw error;
   });
 
-/** Desktop browsers have no share sheet for files, so sharing downloads. */
-export async function shareFile({ name, location }) {
+function download(name, url) {
   const link = document.createElement('a');
-  link.href = await uriOf(location);
+  link.href = url;
   link.download = name;
   link.click();
+}
+
+/** Desktop browsers have no share sheet for files, so sharing downloads. */
+export const shareFile = async ({ name, location }) => download(name, await uriOf(location));
+
+/** The text goes straight from memory. A data: URL would leave it in the list of downloads. */
+export async function shareWithoutKeeping(name, text) {
+  const url = URL.createObjectURL(new Blob([text]));
+  download(name, url);
+  setTimeout(() => URL.revokeObjectURL(url), READING_GRACE_MS);
 }
 
 export async function saveToFiles(namedFiles) {
