@@ -9,6 +9,9 @@ export const LOSSES = {
   xfaRules:
     'The original is an XFA form. The new file has its pages and plain fields, without its calculations, its checks or any answers stored only as XFA.',
   attachments: 'Attached files are not carried over. Only the original has them.',
+  tags: 'Accessibility tags are not carried over, so a screen reader may miss headings, tables and picture descriptions.',
+  scripts:
+    'The original’s scripts are not carried over, so its form may no longer calculate or check entries.',
 };
 
 /** For saved PDFs and signatures. */

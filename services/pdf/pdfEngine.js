@@ -50,6 +50,9 @@ async function loadToChange(location, task) {
     await pageCount(location, { toChange: true });
     throw unreadable(error);
   });
+  // The user chose from the pages that pdf.js found.
+  if (!source.hasSoundTree && source.pages.length !== (await pageCount(location)))
+    throw unreadable();
   await checkpoint(task);
   return source;
 }

@@ -3,6 +3,7 @@ import { newPdf } from '../../export/sceneToPdf';
 import { AttachmentCollector } from './AttachmentCollector';
 import { BookmarkCollector, bookmarksTo } from './BookmarkCollector';
 import { FormCollector, fieldChain } from './FormCollector';
+import { LabelCollector } from './LabelCollector';
 import { LayerCollector } from './LayerCollector';
 import { lossesOfCopying } from './losses';
 import { ObjectCopier } from './ObjectCopier';
@@ -37,6 +38,7 @@ export class PageCollector {
   #pageRefs = [];
   #form;
   #layers = new LayerCollector();
+  #labels = new LabelCollector();
   #bookmarks;
   #attachments = new AttachmentCollector();
   #losses = new Set();
@@ -49,7 +51,7 @@ export class PageCollector {
     this.#bookmarks = new BookmarkCollector(doc.context);
   }
 
-  /** `pages` are some or all of `source.pages`. Attachments belong to no page, so they need all. */
+  /** `pages` are a run of `source.pages`. Attachments belong to no page, so they need all. */
   async add(source, pages, task) {
     const { context, catalog } = this.#doc;
     const isWhole = pages.length === source.pages.length;
@@ -69,6 +71,7 @@ export class PageCollector {
     }
     this.#form.add(source, fields, copier);
     this.#layers.add(source, copier);
+    this.#labels.add(source, pages, copier);
     this.#bookmarks.add(isWhole ? source.bookmarks : bookmarksTo(pages, source), copier);
     if (isWhole) this.#attachments.add(source, copier);
     copier.finish();
@@ -81,9 +84,8 @@ export class PageCollector {
     // All at once: pdf-lib's addPage walks the pages so far each time.
     catalog.Pages().set(name('Kids'), context.obj(this.#pageRefs));
     catalog.Pages().set(name('Count'), context.obj(pageCount));
-    for (const part of [this.#form, this.#layers, this.#bookmarks, this.#attachments]) {
-      part.writeTo(catalog);
-    }
+    const parts = [this.#form, this.#layers, this.#labels, this.#bookmarks, this.#attachments];
+    parts.forEach((part) => part.writeTo(catalog));
     return { bytes: await savePdf(this.#doc, task), pageCount, losses: [...this.#losses] };
   }
 }

@@ -1,5 +1,6 @@
 import { PDFInvalidObject } from 'pdf-lib';
 import { bookmarksOf } from './BookmarkCollector';
+import { labelRuns } from './LabelCollector';
 import { removeUnkeepable } from './losses';
 import { dictAt, dictsAt, listAt, name, nameTreeEntries, treeNodes, valueAt } from './objects';
 import { parsePdf } from './parsePdf';
@@ -19,9 +20,9 @@ function withInherited(page) {
 const isPage = ({ dict }) => !dict.has(name('Kids')) && valueAt(dict, 'Type') !== name('Pages');
 
 /**
- * A file to take pages from: `{ doc, pages, pageParts, namedPlaces, bookmarks, attachments, losses }`.
- * `pageParts` holds the page tree, annotations and form fields, which link to each other and may be
- * copied only with their page.
+ * A file to take pages from. `pageParts` holds the page tree, annotations and form fields, which link
+ * to each other and may be copied only with their page. `hasSoundTree` says that the tree has no
+ * loop, gap or wrong count, so that every reader finds the same pages in it.
  */
 export async function loadSource(bytes) {
   const doc = await parsePdf(bytes);
@@ -42,8 +43,12 @@ export async function loadSource(bytes) {
   const source = {
     doc,
     pages,
+    hasSoundTree:
+      new Set(tree.map(({ dict }) => dict)).size === kids.length + 1 &&
+      valueAt(tree[0].dict, 'Count')?.asNumber?.() === pages.length,
     pageParts: new Set([...tree.map(({ dict }) => dict), ...fieldsAndAnnotations]),
     namedPlaces: namedPlaces(catalog),
+    labelRuns: labelRuns(catalog),
     attachments: nameTreeEntries(catalog, 'EmbeddedFiles'),
     losses: removeUnkeepable(catalog, fieldsAndAnnotations),
   };

@@ -1,6 +1,6 @@
 import { PDFBool } from 'pdf-lib';
 import { READ_ONLY, flagsOf } from './FormCollector';
-import { dictAt, name, valueAt } from './objects';
+import { dictAt, name, nameTreeEntries, valueAt } from './objects';
 
 // What a new file cannot keep, by the keys of `LOSSES` in constants/pdf.js.
 
@@ -29,10 +29,13 @@ export function removeUnkeepable(catalog, fields) {
 
 /** What copying all or some of a source's pages into another file loses. */
 export function lossesOfCopying(source, { isWhole }) {
-  const hasXfa = dictAt(source.doc.catalog, 'AcroForm')?.has(name('XFA'));
+  const { catalog } = source.doc;
+  const hasXfa = dictAt(catalog, 'AcroForm')?.has(name('XFA'));
   return [
     ...source.losses,
     ...(hasXfa ? ['xfaRules'] : []),
     ...(!isWhole && source.attachments.length > 0 ? ['attachments'] : []),
+    ...(dictAt(catalog, 'StructTreeRoot') ? ['tags'] : []),
+    ...(nameTreeEntries(catalog, 'JavaScript').length > 0 ? ['scripts'] : []),
   ];
 }

@@ -1,10 +1,11 @@
 import { truncate } from 'node:fs/promises';
 import fc from 'fast-check';
-import { PDFDocument, PDFName, PDFRawStream, decodePDFRawStream, rgb } from 'pdf-lib';
+import { PDFDocument, PDFName, PDFRawStream, PDFString, decodePDFRawStream, rgb } from 'pdf-lib';
 import { readBytes } from '../../../services/files/files';
 import { imagesToPdf } from '../../../services/pdf/imagesToPdf';
 import { addImage, merge, pageCount, split } from '../../../services/pdf/pdfEngine';
 import { openPicked } from '../../../services/pdf/pickedPdfs';
+import { loadDocument } from '../../../services/pdf/reading/pdfJs';
 import { parseRanges } from '../../../utils/pdf/parseRanges';
 import { pathNode, rectPath } from '../../../utils/scene/nodes';
 import { colorsOf, onDisk, pictureOf, textOf } from '../../support/pdfFiles';
@@ -216,8 +217,16 @@ describe('what a new file loses', () => {
       catalog.set(name('NeedsRendering'), context.obj(NeedsRendering));
     };
 
+  const inCatalog =
+    (key, value) =>
+    ({ context, catalog }) =>
+      catalog.set(name(key), context.obj(value));
+  const SCRIPTS = { JavaScript: { Names: [PDFString.of('total'), { S: 'JavaScript' }] } };
+
   test.each([
     ['a plain file', undefined, [], []],
+    ['a tagged file', inCatalog('StructTreeRoot', { Type: 'StructTreeRoot' }), ['tags'], []],
+    ['a file with scripts', inCatalog('Names', SCRIPTS), ['scripts'], []],
     ['a signed file', samples.addDigitalSignature, ['signature'], ['signature']],
     ['an XFA form on fixed pages', xfa(false), ['xfaRules'], []],
     ['an XFA form that draws its own pages', xfa(true), ['xfaPages'], ['xfaPages']],
@@ -272,6 +281,74 @@ startxref 0
     await expect(merge([await onDisk(Buffer.from(damaged))])).rejects.toMatchObject({
       code: 'unreadable',
     });
+  });
+});
+
+describe('a faulty page tree', () => {
+  /** `arrange(pages, root)` gives the root's kids. */
+  const treeOf = (count, arrange) =>
+    onDisk(
+      samples.labelledPdf('A', 3, ({ context, catalog }, pages) => {
+        const kids = arrange(
+          pages.map(({ ref }) => ref),
+          catalog.get(name('Pages')),
+        );
+        catalog.Pages().set(name('Kids'), context.obj(kids));
+        catalog.Pages().set(name('Count'), context.obj(count));
+      }),
+    );
+
+  test.each([
+    ['loops in place of a page', 2, ([first], root) => [first, root]],
+    ['hides pages behind a loop', 3, ([first, ...rest], root) => [first, root, ...rest]],
+    ['counts too few pages', 2, (pages) => pages],
+  ])('that %s is refused, since other pages were shown', async (_, count, arrange) => {
+    const path = await treeOf(count, arrange);
+    expect(await pageCount(path)).toBe(2);
+    const calls = [
+      () => merge([path]),
+      () => split(path, [{ first: 1, last: 1 }]),
+      () => addImage(path, 1, CORNER, BOX),
+    ];
+    for (const call of calls) await expect(call()).rejects.toMatchObject({ code: 'unreadable' });
+  });
+
+  test('that counts too many pages gives those that were shown', async () => {
+    const path = await treeOf(7, (pages) => pages);
+    expect([await pageCount(path), (await merge([path])).pageCount]).toEqual([3, 3]);
+  });
+});
+
+describe('page labels', () => {
+  const book = () =>
+    samples.labelledPdf('A', 5, ({ context, catalog }) => {
+      const annex = context.register(context.obj({ S: 'D', P: PDFString.of('A-'), St: 7 }));
+      const Kids = [
+        { Nums: [0, { P: PDFString.of('Cover') }, 1, { S: 'r' }] },
+        { Nums: [3, annex] },
+      ];
+      catalog.set(name('PageLabels'), context.obj({ Kids }));
+    });
+
+  async function labelsOf({ bytes }) {
+    const loading = loadDocument(bytes);
+    const labels = await (await loading.promise).getPageLabels();
+    await loading.destroy();
+    return labels?.join(' ');
+  }
+
+  test('are merged, and pages without one are numbered by their place', async () => {
+    const plain = () => samples.labelledPdf('B', 2);
+    expect(await labelsOf(await mergeOf(plain(), book(), plain()))).toBe(
+      '1 2 Cover i ii A-7 A-8 8 9',
+    );
+    expect(await labelsOf(await mergeOf(plain(), plain()))).toBeUndefined();
+  });
+
+  test('go with their pages in a split, and no other does', async () => {
+    const parts = await splitBy(book(), '3-4,5');
+    expect(await Promise.all(parts.map(labelsOf))).toEqual(['ii A-7', 'A-8']);
+    expect(await everythingIn(parts[0].bytes)).not.toContain('Cover');
   });
 });
 
