@@ -14,6 +14,7 @@ import Footer from './Footer';
 import IconButton from './IconButton';
 import Inline from './Inline';
 import OverlayHost from './overlays/OverlayHost';
+import TapShield from './overlays/TapShield';
 
 function Panel({ title, subtitle, onClose, pinned, footer, tall, scroll = true, children }) {
   const { colors } = useTheme();
@@ -80,6 +81,7 @@ export default function Sheet({ visible, ...props }) {
       <GestureHandlerRootView style={styles.fill}>
         <Panel {...props} />
         <OverlayHost />
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

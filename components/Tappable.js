@@ -1,8 +1,8 @@
 import { useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { DOUBLE_TAP_MS, rememberTap } from '../stores/lastTap';
 import { showError } from '../stores/overlays';
 
-const DOUBLE_TAP_MS = 350;
 const SWIPE_DISTANCE = 30;
 
 /**
@@ -23,12 +23,14 @@ export default function Tappable({
   const downAt = useRef();
 
   async function handlePress(event) {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
     // A browser reports a click even after the row under the mouse was swiped along with it.
-    const wasSwiped = Math.abs(event?.nativeEvent?.pageX - downAt.current) > SWIPE_DISTANCE;
+    const wasSwiped = Math.abs(x - downAt.current) > SWIPE_DISTANCE;
     downAt.current = undefined;
     if (wasSwiped) return;
     const pressedAt = Date.now();
     if (!repeatable && pressedAt < busyUntil.current) return;
+    if (!repeatable && x) rememberTap({ x, y });
     busyUntil.current = Infinity;
     try {
       await onPress?.();

@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import OverlayHost from '../../components/overlays/OverlayHost';
+import TapShield from '../../components/overlays/TapShield';
 import { MAX_PAGE_WIDTH } from '../../constants/layout';
 import { AppThemeProvider, useTheme } from '../../contexts/theme';
 import { useHiddenWhenCovered } from '../../hooks/useHiddenWhenCovered';
@@ -48,6 +49,7 @@ function Screens() {
         <StorageNotices />
         <OverlayHost />
       </View>
+      <TapShield />
     </GestureHandlerRootView>
   );
 }
