@@ -5,6 +5,7 @@ import { canvasSchema } from '../utils/canvas/canvasSchema';
 import { withLayerAdded } from '../utils/canvas/edits';
 import { newLayer } from '../utils/canvas/newLayers';
 import { canvasWithCode, qrLayerOf } from '../utils/canvas/withCode';
+import { styleInTemplate } from '../utils/codes/templateStyle';
 import { codes } from './codes';
 import { saveDraftQuietly } from './designDraft';
 import { designs } from './designs';
@@ -18,15 +19,18 @@ async function savedDesign(id) {
   return { id, name: design.name, canvas: await readCanvas(id) };
 }
 
-async function withSavedCode(canvas, code) {
-  if (code.format === 'qr' && qrLayerOf(canvas))
-    return canvasWithCode(canvas, { payload: code.payload });
+async function withSavedCode(canvas, code, templateId) {
+  if (code.format === 'qr' && qrLayerOf(canvas)) {
+    const style = code.templateId === templateId ? code.style : styleInTemplate(code.style, canvas);
+    return canvasWithCode(canvas, { payload: code.payload, style });
+  }
   return withLayerAdded(canvas, newLayer(canvas, { id: newId(), ...(await codeContent(code)) }));
 }
 
 /**
  * The `{ id, name, canvas }` to edit: the saved design `id`, or a new one from a `template` id or
- * of a `size`. A new one also gets the Library's `code`, if its id is given.
+ * of a `size`. A new one also gets the Library's `code`, if its id is given, which looks as it
+ * would in the QR Editor with that template.
  */
 export async function loadDesign({ id, template, size, code }) {
   if (id) return savedDesign(id);
@@ -36,6 +40,6 @@ export async function loadDesign({ id, template, size, code }) {
   return {
     id: newId(),
     name: start.name,
-    canvas: codeItem ? await withSavedCode(canvas, codeItem) : canvas,
+    canvas: codeItem ? await withSavedCode(canvas, codeItem, template) : canvas,
   };
 }

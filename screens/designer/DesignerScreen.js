@@ -47,7 +47,7 @@ export default function DesignerScreen() {
   // Read once: the address gains an `id` when a new design is first saved.
   const [source, setSource] = useState(useLocalSearchParams());
   if (source.id || source.template || source.size) return <OpenedDesign source={source} />;
-  return <NewDesign onChoose={(size) => setSource({ ...source, size })} />;
+  return <NewDesign onChoose={(start) => setSource({ ...source, ...start })} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -102,6 +102,7 @@ export default function QrEditor({ edited, initialTemplate, notice }) {
       )}
       <TemplateSheet
         visible={isChoosing}
+        onlyWithQr
         onPick={applyTemplate}
         onClose={() => setChoosing(false)}
       />
