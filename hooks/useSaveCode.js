@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useRef } from 'react';
 import { saveCode } from '../stores/codeActions';
 import { codes } from '../stores/codes';
+import { redrawDraftsWith } from '../stores/invoiceActions';
 import { showInLibrary } from '../stores/libraryView';
 import { showToast } from '../stores/overlays';
 import { useGoBack } from './useGoBack';
@@ -26,6 +27,7 @@ export function useSaveCode(editedId, hasChanges) {
   return async (code, leave = editedId ? () => goBack() : toLibrary) => {
     savedId.current = saveCode({ ...code, id: savedId.current }).id;
     await codes.flush();
+    if (editedId) await redrawDraftsWith(editedId);
     showToast('Saved to the Library');
     allowLeaving();
     leave(savedId.current);

@@ -34,6 +34,14 @@ export async function withCurrentCode(invoice) {
   return item ? { ...invoice, snapshot: { code: await codeSnapshot(item) } } : invoice;
 }
 
+/** Stores a code's new picture in the drafts that print it, so that deleting it brings no old one back. */
+export const redrawDraftsWith = (codeId) =>
+  inTurn(async () => {
+    const printing = invoices.all().filter(({ codeItemId }) => codeItemId === codeId);
+    for (const invoice of printing) invoices.put(await withCurrentCode(invoice));
+    await invoices.flush();
+  });
+
 export const nextInvoiceNumber = () =>
   nextNumber(sellerProfile.get().nextInvoiceNo, invoices.all());
 
