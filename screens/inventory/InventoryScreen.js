@@ -39,6 +39,11 @@ export default function InventoryScreen() {
   );
   const units = found.reduce((sum, item) => sum + item.quantity, 0);
 
+  function add() {
+    setQuery('');
+    setEditing({});
+  }
+
   function remove(item) {
     setEditing(null);
     showUndoToast('Item deleted', inventory.remove(item.id), nameOf(item));
@@ -53,13 +58,7 @@ export default function InventoryScreen() {
         disabled={items.length === 0}
         onPress={exportCsv}
       />
-      <IconButton
-        icon="add"
-        size={26}
-        label="New item"
-        tone="accent"
-        onPress={() => setEditing({})}
-      />
+      <IconButton icon="add" size={26} label="New item" tone="accent" onPress={add} />
     </>
   );
   const header = (
@@ -80,7 +79,7 @@ export default function InventoryScreen() {
           title: 'Add item',
           icon: 'add',
           variant: 'tinted',
-          onPress: () => setEditing({}),
+          onPress: add,
         }}
       />
     ) : (

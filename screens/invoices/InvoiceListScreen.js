@@ -22,7 +22,11 @@ export default function InvoiceListScreen() {
   const filters = [[null, { label: 'All' }], ...Object.entries(INVOICE_STATUSES)].map(
     ([value, { label }]) => ({ value, label, count: withStatus(value).length }),
   );
-  const create = { title: 'New invoice', icon: 'add', onPress: () => router.push('/invoice') };
+  function add() {
+    setStatus(null);
+    router.push('/invoice');
+  }
+  const create = { title: 'New invoice', icon: 'add', onPress: add };
 
   return (
     <Page

@@ -51,9 +51,9 @@ function Header() {
 const HEADER = <Header />;
 
 function Shelf() {
-  const { shelf, query } = useLibraryView();
+  const { shelf, query, visit } = useLibraryView();
   const { List } = SHELVES[shelf];
-  return <List query={query} header={HEADER} />;
+  return <List key={visit} query={query} header={HEADER} />;
 }
 
 export default function LibraryScreen() {

@@ -40,3 +40,15 @@ test('a QR code is not counted, and the camera says so', async ({ app }) => {
   await app.tap('Back');
   await expect(app.heading('No stock yet')).toBeVisible();
 });
+
+test('an item added by hand is not hidden by the last search', async ({ app }) => {
+  await app.open('/inventory');
+  for (const name of ['Pens', 'Paper']) {
+    await app.tap('New item');
+    await app.field('Name').fill(name);
+    await app.field('Barcode').fill(`${name}-1`);
+    await app.tap('Save');
+    await expect(app.button(name)).toBeVisible();
+    await app.field('Search inventory').fill(name);
+  }
+});

@@ -102,3 +102,15 @@ test('a scanned code is printed on the invoice, and scans from it', async ({ app
   const scanned = execFileSync('zbarimg', ['-q', '--raw', `${path}.pgm`], { stdio: 'pipe' });
   expect(scanned.toString().trim()).toBe(reference);
 });
+
+test("a new draft is not hidden by the list's old filter", async ({ app }) => {
+  await app.open('/invoices');
+  for (const buyer of ['Ada', 'Grace']) {
+    await app.tap('New invoice');
+    await app.field('Buyer name').fill(buyer);
+    await app.field('Line 1 unit price').fill('5');
+    await app.tap('Save');
+    await expect(app.button(buyer)).toBeVisible();
+    await app.option('Paid').click();
+  }
+});
