@@ -17,7 +17,9 @@ export default function Centered({ opacity, onDismiss, children, ...props }) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.middle}>
-          <View style={[styles.card, { backgroundColor: colors.card }]}>{children}</View>
+          <View style={[styles.card, { backgroundColor: colors.card, borderColor: colors.border }]}>
+            {children}
+          </View>
         </ScrollView>
       </KeyboardAvoidingView>
     </Animated.View>
@@ -34,5 +36,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     padding: SPACE.xxl,
     borderRadius: RADIUS.sheet,
+    borderWidth: 1,
   },
 });

@@ -43,7 +43,7 @@ export default function LookCard({ form: { control, setValue } }) {
         <Row
           leading={<SceneView scene={snapshot.code} width={56} height={56} />}
           title={item ? titleOf(item) : 'Deleted code'}
-          description={item ? 'Printed by the total' : 'Its picture stays on this invoice'}
+          description={item ? 'Printed beside the total' : 'Its picture stays on this invoice'}
           trailing={
             <IconButton
               icon="close"

@@ -23,7 +23,7 @@ export default function PdfButtons({ invoice }) {
     <>
       <Button
         grow
-        variant="neutral"
+        variant="tinted"
         icon="download-outline"
         title="Save PDF"
         onPress={() => withPdf((file) => saveToFiles([file]))}

@@ -13,7 +13,7 @@ export default function ScanListActions({ found }) {
   async function saveAll() {
     found.forEach((code) => keepScan(scanOf(code).id));
     await codes.flush();
-    showToast({ title: 'Saved to Library', detail: count });
+    showToast({ title: 'Saved to the Library', detail: count });
   }
 
   return (

@@ -23,7 +23,7 @@ function SaveButton({ scan: { id, saved } }) {
   async function save() {
     keepScan(id);
     await codes.flush();
-    showToast('Saved to Library');
+    showToast('Saved to the Library');
   }
 
   return (

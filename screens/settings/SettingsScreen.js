@@ -59,7 +59,7 @@ export default function SettingsScreen() {
       <Section title="Scanning">
         <SwitchRow title="Haptics" description="A tap when a code is read" {...bind('haptics')} />
         <SwitchRow
-          title="Open links automatically"
+          title="Auto-open URLs"
           description="Web links only, and never one that looks misleading"
           {...bind('autoOpenUrls')}
         />

@@ -1,5 +1,6 @@
 import { codePng } from '../support/codePictures';
 import { expect, test } from './support/app';
+import { exportAs, readCodes } from './support/designer';
 
 async function createQr({ app, page }, text) {
   await app.tab('Create');
@@ -53,6 +54,74 @@ test('codes are searched, swiped to favourite or delete, and brought back', asyn
   await app.option('Favourites').click();
   await expect(app.button('Opening hours')).toBeHidden();
   await expect(app.button('Café menu')).toBeVisible();
+});
+
+test("a newly saved code is not hidden by the Library's old filter, search or shelf", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await createQr({ app, page }, 'Menu');
+  await app.option('Favourites').click();
+  await app.field('Search').fill('menu');
+  await app.option('Notes').click();
+  await createQr({ app, page }, 'Opening hours');
+  await expect(app.button('Opening hours')).toBeVisible();
+  await expect(app.option('All')).toBeChecked();
+});
+
+test('a newly saved code is in view, wherever the Library was scrolled to', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 480 });
+  await app.open();
+  for (const text of ['One', 'Two', 'Three']) await createQr({ app, page }, text);
+  await app.button('One').hover();
+  await page.mouse.wheel(0, 1000);
+  await expect(app.heading('Library')).not.toBeInViewport();
+  await createQr({ app, page }, 'Four');
+  await expect(app.heading('Library')).toBeInViewport();
+  await expect(app.button('Four')).toBeInViewport();
+});
+
+test('a code goes into a design that starts from a template', async ({ app, page }) => {
+  await app.open();
+  await createQr({ app, page }, 'Menu');
+  await app.tap('Menu');
+  await app.tap('Use in a design');
+  await app.tap('Start from a template');
+  await app.tap('Pizza & Pasta, animated');
+  await app.tap('Export');
+  expect(await readCodes(await exportAs(app, 'PNG'))).toEqual(['Menu']);
+});
+
+test('a draft invoice keeps a deleted code as it was last edited', async ({ app, page }) => {
+  await app.open();
+  await createQr({ app, page }, 'Old account');
+  await app.tab('Create');
+  await app.tap('Invoice');
+  await app.field('Buyer name').fill('Sample Ltd');
+  await app.field('Line 1 description').fill('Beans');
+  await app.field('Line 1 unit price').fill('8');
+  await app.tap('Add QR or barcode');
+  await app.tap('Old account');
+  await expect(app.button('Remove code')).toBeVisible();
+  await app.tap('Save');
+
+  await app.tab('Library');
+  await app.tap('Old account');
+  await app.tap('Edit');
+  await page.getByRole('textbox', { name: 'Text', exact: true }).fill('New account');
+  await app.tap('Save');
+  await app.tap('Delete');
+
+  await app.tab('More');
+  await app.tap('Invoices');
+  await app.tap('Sample Ltd');
+  await expect(app.text('Deleted code')).toBeVisible();
+  await app.tap('Preview');
+  expect(await readCodes(await app.download('Save PDF'))).toEqual(['New account']);
 });
 
 test("a code is filed and duplicated, and a deleted folder's codes are Unfiled", async ({
@@ -113,7 +182,7 @@ test('a backup brings back a cleared history, and a cut-off one changes nothing'
 test('Settings shows the version and the licences', async ({ app }) => {
   await app.open();
   await openSettings(app);
-  await expect(app.toggle('Open links automatically')).not.toBeChecked();
+  await expect(app.toggle('Auto-open URLs')).not.toBeChecked();
   await expect(app.text(/^\d+\.\d+\.\d+$/)).toBeVisible();
   await app.tap('Licences');
   await app.tap('Inter');

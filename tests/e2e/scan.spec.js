@@ -57,7 +57,7 @@ test('acceptance check 5: an encrypted QR refuses a wrong passphrase and opens w
   await expect(app.text(secret)).toBeVisible();
 
   await app.tap('Save to Library');
-  await expect(app.text('Saved to Library')).toBeVisible();
+  await expect(app.text('Saved to the Library')).toBeVisible();
   const stored = await storedText(page);
   expect(stored).toContain('QE1:');
   expect(stored).not.toMatch(/Locker 14|secret1|wrong1/);
@@ -118,7 +118,7 @@ test('keep scanning counts each code once, and lists and saves them', async ({ a
   await app.tap('Copy all');
   await expect.poll(async () => (await clipboardOf(page)).split('\n').sort()).toEqual([EAN, LINK]);
   await app.tap('Save all');
-  await expect(app.text('Saved to Library')).toBeVisible();
+  await expect(app.text('Saved to the Library')).toBeVisible();
   await app.tap(EAN);
   await expect(app.button('Show in Library')).toBeVisible();
 });
@@ -166,7 +166,7 @@ test('with auto-open on, a plain link opens and a disguised one asks first', asy
 }) => {
   const openedLinks = await noteOpenedLinks(page);
   await app.open('/settings');
-  await app.toggle('Open links automatically').click();
+  await app.toggle('Auto-open URLs').click();
   await app.tap('Back');
   await scanImage(app, codePng('qr', LINK));
   expect(await openedLinks()).toEqual([LINK]);

@@ -5,7 +5,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import { tint } from '../../../constants/colors';
-import { RADIUS, SPACE } from '../../../constants/layout';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../../constants/layout';
 import { useTheme } from '../../../contexts/theme';
 import { useToastFloor } from '../../../hooks/useToastFloor';
 import {
@@ -58,7 +58,8 @@ const ToolButton = memo(function ToolButton({ tool, isOpen, style }) {
 /** The tools of the selected layer of `layerType`, or with none selected, those of the canvas. */
 export default memo(function Toolbar({ tools, layerType, openId }) {
   const { colors } = useTheme();
-  const onLayout = useToastFloor(useSafeAreaInsets().bottom);
+  // Toasts also keep clear of the stage's bar, which is one button high.
+  const onLayout = useToastFloor(useSafeAreaInsets().bottom + TOUCH_TARGET);
   const edge = { borderColor: colors.border };
   // One button in both states, so that a double tap on Done does not add a text.
   const [first, ...rest] = layerType ? [DONE, ...tools] : tools;
