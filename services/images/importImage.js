@@ -1,8 +1,7 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { IMPORT_JPEG_QUALITY, MAX_IMAGE_SIDE } from '../../constants/images';
-import { AppError } from '../../utils/AppError';
+import { MAX_IMAGE_SIDE } from '../../constants/images';
 import * as files from '../files/files';
 import { newMediaPath } from '../files/media';
+import { redrawImage } from './redrawImage';
 
 // Other types may be transparent, which JPEG would turn black.
 const PHOTO_TYPE = /jpe?g|hei[cf]/i;
@@ -18,29 +17,14 @@ function sideToDecode({ width, height }, maxSide) {
   return side > NEAR_LIMIT * maxSide ? Math.floor(side) : maxSide;
 }
 
-async function reencode({ uri, fileName }, format, side) {
-  const context = ImageManipulator.manipulate(uri, { maxWidth: side, maxHeight: side });
-  let image;
-  try {
-    image = await context.renderAsync().catch((cause) => {
-      const subject = fileName ? `“${fileName}”` : 'This file';
-      throw new AppError('unreadable-image', `${subject} can't be opened as a picture.`, { cause });
-    });
-    return await image.saveAsync({ format, compress: IMPORT_JPEG_QUALITY });
-  } finally {
-    image?.release();
-    context.release();
-  }
-}
-
 /**
  * Keeps a picked or photographed picture as media, and returns `{ uri, width, height }`. Drawing it
  * anew turns it upright and leaves its metadata, GPS included, behind.
  */
 export async function importImage(picture, { maxSide = MAX_IMAGE_SIDE } = {}) {
   const isPhoto = PHOTO_TYPE.test(picture.mimeType ?? 'image/jpeg');
-  const format = isPhoto ? SaveFormat.JPEG : SaveFormat.PNG;
-  const saved = await reencode(picture, format, sideToDecode(picture, maxSide));
+  const format = isPhoto ? 'jpeg' : 'png';
+  const saved = await redrawImage(picture, format, sideToDecode(picture, maxSide));
   const path = newMediaPath(isPhoto ? 'jpg' : 'png');
   await files.move(saved.uri, path);
   return { uri: path, width: saved.width, height: saved.height };

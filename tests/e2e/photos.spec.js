@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { flatJpeg } from '../support/samplePdfs';
 import { expect, test } from './support/app';
 
 test('a sideways photo with a GPS position is kept upright and without it', async ({ app }) => {
@@ -23,4 +24,33 @@ test('a sideways photo with a GPS position is kept upright and without it', asyn
   );
   const { width, height, exif } = await sharp(embedded).metadata();
   expect({ width, height, exif }).toEqual({ width: 300, height: 400, exif: undefined });
+});
+
+test('a large photo is shrunk and encoded once, and a broken file beside it is named', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.encoded = [];
+    for (const [{ prototype }, method] of [
+      [HTMLCanvasElement, 'toBlob'],
+      [OffscreenCanvas, 'convertToBlob'],
+    ]) {
+      const encode = prototype[method];
+      prototype[method] = function (...given) {
+        window.encoded.push([this.width, this.height]);
+        return encode.apply(this, given);
+      };
+    }
+  });
+  const buffer = await flatJpeg(4000, 1000);
+
+  await app.open('/pdf');
+  await app.tap('Images to PDF');
+  await app.pick('Choose images', [
+    { name: 'wide.jpg', mimeType: 'image/jpeg', buffer },
+    { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('nothing') },
+  ]);
+  await expect(app.text("“broken.jpg” can't be opened as a picture.")).toBeVisible();
+  expect(await page.evaluate(() => window.encoded)).toEqual([[3000, 750]]);
 });
