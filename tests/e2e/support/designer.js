@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { expect } from './app';
 
-/** A button ignores a tap that follows its last one too closely. */
+/** The app ignores a touch that follows a tap on the same spot too closely. */
 export const outwaitDoubleTap = () => sleep(400);
 
 export const middleOf = ({ x, y, width, height }) => [x + width / 2, y + height / 2];
@@ -11,6 +11,7 @@ export const boxOf = (page, testId) => page.getByTestId(testId).boundingBox();
 export const roughly = (value) => expect.closeTo(value, -0.6);
 
 export async function drag(page, testId, [dx, dy], whileHeld) {
+  await outwaitDoubleTap();
   const [x, y] = middleOf(await boxOf(page, testId));
   await page.mouse.move(x, y);
   await page.mouse.down();
