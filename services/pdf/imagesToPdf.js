@@ -20,7 +20,7 @@ function layOut(picture, paper) {
 
 /**
  * A PDF with a page for each `{ uri, width, height, blocks? }`. Recognised `blocks`, in the pixels
- * that `width` and `height` count, become an invisible text layer.
+ * that `width` and `height` count, become an invisible text layer, and stand the page upright.
  */
 export async function imagesToPdf(images, { pageSize = 'a4' } = {}, task) {
   await checkSize(
@@ -35,9 +35,10 @@ export async function imagesToPdf(images, { pageSize = 'a4' } = {}, task) {
     const page = doc.addPage(size);
     await drawOnPage(page, picture.ref, matrix);
     if (blocks?.length > 0) {
-      const { drawTextLayer } = await import('./writing/textLayer');
+      const { drawTextLayer, standUpright } = await import('./writing/textLayer');
       const fromPixels = compose(matrix, [1, 0, 0, -1, 0, 1], scaling(1 / width, 1 / height));
       await drawTextLayer(page, blocks, fromPixels);
+      standUpright(page, blocks);
     }
   }
   const { savePdf } = await import('./writing/savePdf');

@@ -12,6 +12,12 @@ export const popplerText = (path) =>
     .slice(0, -1)
     .map((page) => page.replace(/\s+/g, ' ').trim());
 
+/** Each word's [left, top, right, bottom], in points. */
+export const popplerWords = (path) =>
+  String(run('pdftotext', ['-bbox', path, '-']))
+    .match(/<word [^>]+/g)
+    .map((word) => word.match(/-?[\d.]+/g).map(Number));
+
 /** A PNG of a page as it is viewed. */
 export const popplerPicture = (path, page, dotsPerInch = 144) =>
   run('pdftoppm', [

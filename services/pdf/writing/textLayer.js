@@ -2,6 +2,7 @@ import {
   PDFHexString,
   TextRenderingMode,
   beginText,
+  degrees,
   endText,
   popGraphicsState,
   pushGraphicsState,
@@ -12,6 +13,7 @@ import {
 } from 'pdf-lib';
 import { DEFAULT_FONT } from '../../../constants/fonts';
 import { transformPoint } from '../../../utils/scene/matrix';
+import { quartersTurned } from '../../../utils/text/quartersTurned';
 import { loadFace } from '../../fonts/fonts';
 import { embedFont } from '../embedFont';
 
@@ -58,3 +60,7 @@ export async function drawTextLayer(page, blocks, matrix) {
   }
   page.pushOperators(endText(), popGraphicsState());
 }
+
+/** Has viewers show the page so that its text is upright. Some also read lines in that order. */
+export const standUpright = (page, blocks) =>
+  page.setRotation(degrees(((4 - quartersTurned(blocks)) % 4) * 90));
