@@ -9,9 +9,10 @@ const MARGIN = 0.04;
 // In a true "fs" or "ls" the reader gives ß no chance at all.
 const ESZETT_HINT = 0.002;
 // The quick reader learnt French and Italian from text with straight apostrophes, and leans that
-// way after "l", "d" and the like whatever it sees.
+// way after "l", "d" and the like whatever it sees. About half of that is offset: all of it would
+// turn blurred straight ones curly.
 const ELIDED = /^\W*(?:[cdjlmnst]|qu)$/i;
-const ELISION_BIAS = 2.2;
+const ELISION_BIAS = 1;
 const QUOTES = ["'‘’", '"“”'];
 
 /** For an apostrophe, the log odds that it is curly and not straight. */

@@ -64,6 +64,17 @@ test('a blurred page gives the very same text after a quarter turn', async () =>
   expect(readings.slice(1)).toEqual([readings[0], readings[0]]);
 });
 
+test('blurred straight apostrophes stay straight', async () => {
+  const text =
+    "L'eau s'écoule d'une source qu'on n'a pas vue, parfois très loin de l'endroit où elle naît.";
+  const png = await printPage(paragraph(text, { size: 15, width: 330 }), {
+    width: 380,
+    height: 150,
+  });
+  const blocks = await recognize(await saveMedia(await sharp(png).blur(1).toBuffer(), 'png'));
+  expect(blocks[0].lines[0].text).toContain("d'une");
+});
+
 test('columns are read one after another, under their heading', async () => {
   const [first, second] = PROSE.english.split(/ (?=Passengers)/);
   const heading = 'News from the harbour and the islands';
