@@ -20,6 +20,9 @@ const ABSENT = [
   'Float16Array',
 ];
 
+// No picture of a page is larger.
+const MAX_MASK_SIDE = 4096;
+
 // Each is [text in pdf.js, its replacement]. An upgrade that loses one stops the install.
 const EDITS = [
   // Hermes and Node 20 lack it.
@@ -29,6 +32,11 @@ const EDITS = [
   // A composite font that is not embedded numbers its glyphs as the original font does, so a
   // standard font in its place would draw the wrong ones. It goes to SpareGlyphs, by character.
   ['else if(!u){let e=getStandardFontName(', 'else if(!u&&!i){let e=getStandardFontName('],
+  // An image is enlarged to its mask's size, and PowerPoint writes masks of 150 megapixels.
+  ...['width', 'height'].map((side) => [
+    `this.smask?.${side}||0,this.mask?.${side}||0)`,
+    `Math.min(${MAX_MASK_SIDE},this.smask?.${side}||this.mask?.${side}||0))`,
+  ]),
 ];
 
 // pdfjs-dist's Liberation Sans is under the GPL. Arimo has its widths, and is under the OFL.

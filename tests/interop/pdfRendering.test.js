@@ -20,6 +20,7 @@ const DRAWINGS = {
   'a colour JPEG': 'q 0 160 -160 0 180 20 cm /Color Do Q',
   'a grey JPEG': 'q 160 0 0 160 20 20 cm /Grey Do Q',
   'a picture with a mask': 'q 160 0 0 160 20 20 cm /Masked Do Q',
+  'a picture with a mask wider than any page': 'q 160 0 0 160 20 20 cm /WidelyMasked Do Q',
   'a stencil': '0 0.5 0 rg q 160 0 0 160 20 20 cm /Stencil Do Q',
   'text as a clip': 'BT /Bold 150 Tf 7 Tr 10 40 Td (Hi) Tj ET /Linear sh',
   'a Type 3 font of bitmaps': 'BT /Bitmaps 80 Tf 20 60 Td (aa) Tj ET',
@@ -108,6 +109,10 @@ async function resourcesOf(doc) {
       ),
       Grey: await embedJpeg(doc, await photo.clone().toColorspace('b-w').jpeg().toBuffer()),
       Masked: image((x) => x * 2, { ...grey, SMask: image((_, y) => y * 4, grey) }),
+      WidelyMasked: image((_, y) => y * 2, {
+        ...grey,
+        SMask: image((x) => x / 36, { ...grey, Width: 9000 }, 9000),
+      }),
       Stencil: image((x, y) => (x < y / 8 ? 0 : 255), { ImageMask: true }, side / 8),
     },
   };
