@@ -57,7 +57,7 @@ export const inverted = (view) => ({ options: PLAIN, ...view, isInverted: true }
 export const sharpened = (view) => ({ ...view, sharpen: SHARPEN, options: PLAIN });
 
 /** For grain, or a dot pattern. */
-export const smoothed = (view) => ({ ...view, smooth: 1, options: PLAIN });
+const smoothed = (view) => ({ ...view, smooth: 1, options: PLAIN });
 
 /** For a small code: one `box` of the second view, drawn from the picture itself. */
 export function spotView(size, box) {
