@@ -5,10 +5,20 @@ import IconButton from '../../components/IconButton';
 import Inline from '../../components/Inline';
 import Sheet from '../../components/Sheet';
 import { SPACE } from '../../constants/layout';
-import { showUndoToast } from '../../stores/overlays';
+import { codes } from '../../stores/codes';
+import { confirm, showUndoToast } from '../../stores/overlays';
 import { templates } from '../../stores/templates';
 import { categoryLabel } from '../../utils/templates/templateList';
+import { countOf } from '../../utils/words';
 import TemplatePreview from './TemplatePreview';
+
+const confirmLoss = (codeCount) =>
+  confirm({
+    title: 'Delete this template?',
+    message: `${countOf(codeCount, 'code')} in the Library will be shown and exported without it.`,
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
 
 /** A closer look at a template, and the ways to use it. */
 export default function TemplateDetailSheet({ template, onClose }) {
@@ -20,7 +30,9 @@ export default function TemplateDetailSheet({ template, onClose }) {
     router.push({ pathname, params: { template: id } });
   }
 
-  function remove() {
+  async function remove() {
+    const codeCount = codes.all().filter(({ templateId }) => templateId === id).length;
+    if (codeCount > 0 && !(await confirmLoss(codeCount))) return;
     onClose();
     showUndoToast('Template deleted', templates.remove(id), name);
   }

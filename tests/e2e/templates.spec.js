@@ -89,7 +89,19 @@ test("the user's own template is listed, and deleting it can be undone", async (
   await app.tap('Delete template');
   await expect(app.button('Front desk')).toBeHidden();
   await app.tap('Undo');
-  await expect(app.button('Front desk')).toBeVisible();
+  await app.tap('Front desk');
+  await app.tap('Use in QR Editor');
+  await app.field('Web address').fill(LINK);
+  await app.tap('Save');
+  await expect(app.text('Saved to the Library')).toBeVisible();
+
+  await openGallery(app);
+  await app.option('My templates').click();
+  await app.tap('Front desk');
+  await app.tap('Delete template');
+  await expect(app.text('1 code in the Library will be shown and exported')).toBeVisible();
+  await app.tap('Delete');
+  await expect(app.button('Front desk')).toBeHidden();
 });
 
 test('stickers load a pack at a time, are found by tag, and are remembered', async ({
