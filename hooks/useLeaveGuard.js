@@ -15,11 +15,12 @@ export const confirmDiscard = (message = 'Your changes have not been saved.') =>
  * Asks before a screen with unsaved changes is left. It returns `allowLeaving`: call it after
  * saving, just before navigating away.
  */
-export function useLeaveGuard(hasChanges, message) {
+export function useLeaveGuard(hasChanges, { message, onDiscard } = {}) {
   const [isLeaving, setLeaving] = useState(false);
 
   const disablePrevention = usePreventRemove(hasChanges && !isLeaving, async ({ repeat }) => {
     if (!(await confirmDiscard(message))) return;
+    onDiscard?.();
     setLeaving(true);
     repeat();
   });

@@ -105,6 +105,7 @@ export function defineCollection({ key, label, schema, migrations = [], storage 
     put,
     remove,
     replace,
+    isLocked: () => Boolean(lockReason),
     update: (id, changes) => put({ ...find(id), ...changes }),
     useAll: () => useStore((state) => state.items),
     useOne: (id) => useStore((state) => state.items.find((item) => item.id === id)),

@@ -3,6 +3,7 @@ import { codeScene } from '../utils/codes/codeScene';
 import { formatInvoiceNumber, nextNumber } from '../utils/invoices/numbering';
 import { invoiceTotals } from '../utils/invoices/totals';
 import { codes } from './codes';
+import { editKeyOf, forgetEdit } from './invoiceEdits';
 import { invoices } from './invoices';
 import { sellerProfile } from './sellerProfile';
 
@@ -48,8 +49,10 @@ export const nextInvoiceNumber = () =>
 export const saveDraft = (id, fields) =>
   inTurn(async () => {
     refuseUnlessDraft(invoices.find(id));
+    const editKey = editKeyOf(id);
     invoices.put(await withCurrentCode({ ...fields, id, number: '', status: 'draft' }));
     await invoices.flush();
+    forgetEdit(editKey);
   });
 
 /** Numbers a draft and freezes it. Issuing it again changes nothing. */
@@ -87,5 +90,6 @@ export const setPaid = (id, isPaid) =>
 /** Returns the undo. Issued invoices are never deleted, so their numbers leave no gap. */
 export function deleteDraft(id) {
   refuseUnlessDraft(invoices.find(id));
+  forgetEdit(id);
   return invoices.remove(id);
 }

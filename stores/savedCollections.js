@@ -3,6 +3,7 @@ import { codes } from './codes';
 import { designs } from './designs';
 import { folders } from './folders';
 import { inventory } from './inventory';
+import { invoiceEdits } from './invoiceEdits';
 import { invoices } from './invoices';
 import { notes } from './notes';
 import { raiseNotice } from './notices';
@@ -27,6 +28,7 @@ export const SAVED_COLLECTIONS = [
   notes,
   inventory,
   invoices,
+  invoiceEdits,
   sellerProfile,
 ];
 

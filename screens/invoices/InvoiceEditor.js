@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FormField from '../../components/FormField';
 import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
 import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
@@ -21,7 +22,10 @@ import { useInvoiceForm } from './useInvoiceForm';
 export default function InvoiceEditor({ id, draft }) {
   const router = useRouter();
   const seller = sellerProfile.useValue();
-  const { form, whenValid, save, issue, discard } = useInvoiceForm(id, draft);
+  const { form, whenValid, save, issue, discard, isRestored, dropRestored } = useInvoiceForm(
+    id,
+    draft,
+  );
   const [previewed, setPreviewed] = useState(null);
   const preview = whenValid((fields) => setPreviewed({ ...fields, number: '', status: 'draft' }));
 
@@ -41,6 +45,11 @@ export default function InvoiceEditor({ id, draft }) {
         </>
       }
     >
+      {isRestored ? (
+        <Notice title="Back where you left off" message="The app closed before this was saved.">
+          <Button compact variant="tinted" title="Discard these changes" onPress={dropRestored} />
+        </Notice>
+      ) : null}
       <Section>
         <Row
           icon="business-outline"

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useGoBack } from '../../hooks/useGoBack';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { confirmDiscard, useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { hapticSuccess } from '../../stores/haptics';
 import {
   deleteDraft,
@@ -9,12 +10,14 @@ import {
   nextInvoiceNumber,
   saveDraft,
 } from '../../stores/invoiceActions';
+import { editKeyOf, forgetEdit, unsavedForm } from '../../stores/invoiceEdits';
 import { invoices } from '../../stores/invoices';
 import { confirm, showToast, showUndoToast } from '../../stores/overlays';
 import { sellerProfile } from '../../stores/sellerProfile';
 import { today } from '../../utils/calendarDates';
 import { blankForm, formOf, invoiceFormSchema } from '../../utils/invoices/invoiceForm';
 import { formatInvoiceNumber, issueWarning } from '../../utils/invoices/numbering';
+import { useUnsavedForm } from './useUnsavedForm';
 
 const firstMessageIn = (errors) =>
   errors.message ?? firstMessageIn(Object.values(errors).find(Boolean));
@@ -22,12 +25,22 @@ const firstMessageIn = (errors) =>
 /** The editor's form, and what its buttons do. `whenValid(act)` runs `act` on the fields as read. */
 export function useInvoiceForm(id, draft) {
   const goBack = useGoBack();
+  const savedForm = () => (draft ? formOf(draft) : blankForm(today(), invoices.all()[0]));
+  const [restored, setRestored] = useState(() => unsavedForm(id));
   const form = useForm({
     resolver: zodResolver(invoiceFormSchema),
     mode: 'onTouched',
-    defaultValues: draft ? formOf(draft) : blankForm(today(), invoices.all()[0]),
+    defaultValues: restored ?? savedForm(),
   });
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const hasChanges = form.formState.isDirty || Boolean(restored);
+  const allowLeaving = useLeaveGuard(hasChanges, { onDiscard: () => forgetEdit(editKeyOf(id)) });
+  useUnsavedForm(id, form, hasChanges);
+
+  async function dropRestored() {
+    if (!(await confirmDiscard())) return;
+    setRestored(undefined);
+    form.reset(savedForm());
+  }
 
   const whenValid = (act) =>
     form.handleSubmit(act, (errors) =>
@@ -68,5 +81,5 @@ export function useInvoiceForm(id, draft) {
     leave();
   }
 
-  return { form, whenValid, save, issue, discard };
+  return { form, whenValid, save, issue, discard, isRestored: Boolean(restored), dropRestored };
 }

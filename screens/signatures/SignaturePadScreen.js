@@ -26,7 +26,7 @@ export default function SignaturePadScreen() {
   const [history, setHistory] = useState([[]]);
   const strokes = history[history.length - 1];
   const isBlank = strokes.length === 0;
-  const allowLeaving = useLeaveGuard(!isBlank, 'This signature has not been saved.');
+  const allowLeaving = useLeaveGuard(!isBlank, { message: 'This signature has not been saved.' });
 
   const addStroke = (stroke) =>
     setHistory((before) => [...before, [...before[before.length - 1], stroke]]);

@@ -11,7 +11,9 @@ export function useResultDraft(result) {
   const [savedText, setSavedText] = useState(null);
   const [isEdited, setEdited] = useState(false);
   const isSaved = savedText === draft.text;
-  useLeaveGuard(isEdited && !isSaved, 'Your edits to the text have not been saved as a note.');
+  useLeaveGuard(isEdited && !isSaved, {
+    message: 'Your edits to the text have not been saved as a note.',
+  });
 
   function correct(corrected) {
     setDraft(corrected);

@@ -114,3 +114,44 @@ test("a new draft is not hidden by the list's old filter", async ({ app }) => {
     await app.option('Paid').click();
   }
 });
+
+test('unsaved text outlives the app, until it is saved or discarded', async ({ app, page }) => {
+  const notice = app.text('Back where you left off');
+  async function restartAndTap(name) {
+    await page.waitForTimeout(1000);
+    await app.open('/invoices');
+    await app.tap(name);
+    await expect(app.field('Buyer name')).toBeVisible();
+  }
+
+  await newInvoice(app);
+  await app.field('Buyer name').fill('Corner Café');
+  await app.tap('Add line');
+  await app.field('Line 2 unit price').fill('1,250');
+  await restartAndTap('New invoice');
+  await expect(notice).toBeVisible();
+  await expect(app.field('Buyer name')).toHaveValue('Corner Café');
+  await expect(app.field('Line 2 unit price')).toHaveValue('1,250');
+  await app.field('Line 1 unit price').fill('4');
+  await app.field('Line 2 unit price').fill('5');
+  await app.tap('Save');
+
+  await restartAndTap('New invoice');
+  await expect(app.field('Buyer name')).toHaveValue('');
+  await app.field('Buyer name').fill('Nobody');
+  await app.tap('Back');
+  await app.tap('Discard');
+  await restartAndTap('New invoice');
+  await expect(app.field('Buyer name')).toHaveValue('');
+
+  await restartAndTap('Corner Café');
+  await expect(notice).toBeHidden();
+  await app.field('Line 1 unit price').fill('40');
+  await restartAndTap('Corner Café');
+  await expect(app.field('Line 1 unit price')).toHaveValue('40');
+  await app.tap('Discard these changes');
+  await app.tap('Discard');
+  await expect(app.field('Line 1 unit price')).toHaveValue('4.00');
+  await restartAndTap('Corner Café');
+  await expect(notice).toBeHidden();
+});

@@ -34,3 +34,21 @@ export const invoiceSchema = z.object({
   notes: z.string().nullish(),
   snapshot: snapshot.default({}),
 });
+
+const typed = z.string();
+
+/** An invoice's form as it is being typed. Its `id` is the draft's, or `new`. */
+export const invoiceEditSchema = z.object({
+  id,
+  form: invoiceSchema
+    .pick({ accent: true, layout: true, codeItemId: true, snapshot: true })
+    .extend({
+      buyer: party,
+      issueDate: typed,
+      dueDate: typed,
+      lines: z.array(z.object({ desc: typed, qty: typed, unitPrice: typed })),
+      taxRate: typed,
+      currency: typed,
+      notes: typed,
+    }),
+});

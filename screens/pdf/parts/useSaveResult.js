@@ -11,7 +11,9 @@ import { keepPdfs } from '../../../stores/pdfDocActions';
 export function useSaveResult(isWorkToLose) {
   const router = useRouter();
   const run = useTask();
-  const allowLeaving = useLeaveGuard(isWorkToLose, 'The new file has not been made yet.');
+  const allowLeaving = useLeaveGuard(isWorkToLose, {
+    message: 'The new file has not been made yet.',
+  });
 
   return async (label, make, page = 1) => {
     // Not what `run` resolves to: files that were saved are shown, even if Cancel came just after.
