@@ -51,8 +51,7 @@ export default function PreviewCard({
           {fix ? (
             <Button
               compact
-              variant="tinted"
-              tone="warning"
+              variant="neutral"
               title={fix.label}
               onPress={() => onFix(fix.changes)}
             />

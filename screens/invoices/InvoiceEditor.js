@@ -47,7 +47,7 @@ export default function InvoiceEditor({ id, draft }) {
     >
       {isRestored ? (
         <Notice title="Back where you left off" message="The app closed before this was saved.">
-          <Button compact variant="tinted" title="Discard these changes" onPress={dropRestored} />
+          <Button compact variant="neutral" title="Discard these changes" onPress={dropRestored} />
         </Notice>
       ) : null}
       <Section>

@@ -15,7 +15,7 @@ export default function LongTextNotice({ file }) {
         <Button
           compact
           grow
-          variant="tinted"
+          variant="neutral"
           title="Save to files"
           onPress={() => saveToFiles([file])}
         />
