@@ -8,6 +8,13 @@ async function openGallery(app) {
   await app.tap('Template Gallery');
 }
 
+async function deleteOwnTemplate(app, name) {
+  await openGallery(app);
+  await app.option('My templates').click();
+  await app.tap(name);
+  await app.tap('Delete template');
+}
+
 async function startBlankDesign(app) {
   await app.open('/create');
   await app.tap('Design');
@@ -83,22 +90,17 @@ test("the user's own template is listed, and deleting it can be undone", async (
   await app.tap('Save');
   await expect(app.text('Saved to your templates')).toBeVisible();
 
-  await openGallery(app);
-  await app.option('My templates').click();
-  await app.tap('Front desk');
-  await app.tap('Delete template');
+  await deleteOwnTemplate(app, 'Front desk');
   await expect(app.button('Front desk')).toBeHidden();
   await app.tap('Undo');
+  await expect(app.button('Front desk')).toBeVisible();
   await app.tap('Front desk');
   await app.tap('Use in QR Editor');
   await app.field('Web address').fill(LINK);
   await app.tap('Save');
   await expect(app.text('Saved to the Library')).toBeVisible();
 
-  await openGallery(app);
-  await app.option('My templates').click();
-  await app.tap('Front desk');
-  await app.tap('Delete template');
+  await deleteOwnTemplate(app, 'Front desk');
   await expect(app.text('1 code in the Library will be shown and exported')).toBeVisible();
   await app.tap('Delete');
   await expect(app.button('Front desk')).toBeHidden();
