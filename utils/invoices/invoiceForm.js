@@ -10,7 +10,7 @@ import {
   MAX_TEXT_LENGTHS,
   MAX_UNIT_PRICE,
 } from '../../constants/invoices';
-import { invoiceSchema } from '../records/invoice';
+import { invoiceLookSchema } from '../records/invoice';
 import { formatNumber, readingsOf, typedForm } from './amounts';
 import { addDays, isCalendarDate } from '../calendarDates';
 import { isCurrency, minorUnitOf } from './currencies';
@@ -54,8 +54,7 @@ const unitPrice = typedNumber({ name: 'price', max: MAX_UNIT_PRICE, mayBeZero: t
 const taxRate = typedNumber({ name: 'tax rate', max: 100, mayBeZero: true, whenBlank: '0' });
 
 /** Reads the editor's text into an invoice's fields. */
-export const invoiceFormSchema = invoiceSchema
-  .pick({ accent: true, layout: true, codeItemId: true, snapshot: true })
+export const invoiceFormSchema = invoiceLookSchema
   .extend({
     buyer: party,
     issueDate: date,

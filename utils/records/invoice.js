@@ -35,20 +35,26 @@ export const invoiceSchema = z.object({
   snapshot: snapshot.default({}),
 });
 
+/** The fields that the editor holds as they are stored, because they are chosen and not typed. */
+export const invoiceLookSchema = invoiceSchema.pick({
+  accent: true,
+  layout: true,
+  codeItemId: true,
+  snapshot: true,
+});
+
 const typed = z.string();
 
 /** An invoice's form as it is being typed. Its `id` is the draft's, or `new`. */
 export const invoiceEditSchema = z.object({
   id,
-  form: invoiceSchema
-    .pick({ accent: true, layout: true, codeItemId: true, snapshot: true })
-    .extend({
-      buyer: party,
-      issueDate: typed,
-      dueDate: typed,
-      lines: z.array(z.object({ desc: typed, qty: typed, unitPrice: typed })),
-      taxRate: typed,
-      currency: typed,
-      notes: typed,
-    }),
+  form: invoiceLookSchema.extend({
+    buyer: party,
+    issueDate: typed,
+    dueDate: typed,
+    lines: z.array(z.object({ desc: typed, qty: typed, unitPrice: typed })),
+    taxRate: typed,
+    currency: typed,
+    notes: typed,
+  }),
 });
