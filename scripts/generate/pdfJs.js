@@ -20,7 +20,7 @@ const ABSENT = [
   'Float16Array',
 ];
 
-// No picture of a page is larger.
+// PAGE_PICTURE.maxSide in constants/pdf.js: no picture of a page is larger.
 const MAX_MASK_SIDE = 4096;
 
 // Each is [text in pdf.js, its replacement]. An upgrade that loses one stops the install.
